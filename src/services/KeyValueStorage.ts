@@ -1,0 +1,6 @@
+/** Each method throws when the operation fails. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  setString(key: string, value: string): void;
+  removeKey(key: string): void;
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod/v3';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { STORAGE_SCHEMAS, type StorageKey, type StoredValues } from './storageSchemas';
+
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+export class StorageReadError extends Error {}
+export class StorageWriteError extends Error {}
+
+/** Returns null when `key` is absent. Throws `StorageReadError` for any value that is not valid. */
+export function readStoredValue<Key extends StorageKey>(
+  storage: KeyValueStorage,
+  key: Key,
+): StoredValues[Key] | null {
+  try {
+    const json = storage.getString(key);
+    if (json === undefined) {
+      return null;
+    }
+    return STORAGE_SCHEMAS[key].parse(envelopeSchema.parse(JSON.parse(json)).data);
+  } catch (error) {
+    throw new StorageReadError(`cannot read "${key}" as format ${FORMAT_VERSION}: ${error}`);
+  }
+}
+
+export function writeStoredValue<Key extends StorageKey>(
+  storage: KeyValueStorage,
+  key: Key,
+  data: StoredValues[Key],
+): void {
+  try {
+    storage.setString(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+  } catch (error) {
+    throw new StorageWriteError(`cannot write "${key}": ${error}`);
+  }
+}
+
+export function removeStoredValues(storage: KeyValueStorage): void {
+  for (const key of Object.keys(STORAGE_SCHEMAS)) {
+    try {
+      storage.removeKey(key);
+    } catch (error) {
+      throw new StorageWriteError(`cannot remove "${key}": ${error}`);
+    }
+  }
+}
