@@ -1,11 +1,15 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { assertReleaseEnvironment } = require('./scripts/release/releaseEnvironment');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  // babel.config.js inlines both variables, so their values are part of the transform cache key.
+  cacheVersion: JSON.stringify([process.env.FEEDBACK_URL, process.env.AD_VIDEO_URL]),
+  transformer: {
+    async getTransformOptions(entryPoints, options, getDependenciesOf) {
+      assertReleaseEnvironment(options, process.env);
+      return defaultConfig.transformer.getTransformOptions(entryPoints, options, getDependenciesOf);
+    },
+  },
+});
