@@ -1,0 +1,12 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+
+export function createMmkvStorage(): KeyValueStorage {
+  // MMKV's default strategy discards the whole file after a checksum error.
+  const mmkv = createMMKV({ id: 'trundle', recoveryStrategy: 'recover-on-error' });
+  return {
+    getString: key => mmkv.getString(key),
+    setString: (key, value) => mmkv.set(key, value),
+    removeKey: key => mmkv.remove(key),
+  };
+}
