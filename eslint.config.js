@@ -17,7 +17,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   theme: [],
   i18n: [],
-  'routes.ts': [],
+  'routes.ts': ['domain'],
   ...Object.fromEntries(
     readdirSync(`${__dirname}/src/features`).map(feature => [
       `features/${feature}`,
