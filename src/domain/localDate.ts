@@ -53,6 +53,10 @@ export function getEarlierDate(firstDate: LocalDate, secondDate: LocalDate): Loc
   return firstDate < secondDate ? firstDate : secondDate;
 }
 
+export function getLaterDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
 export function toLocalDate(epochMs: number, timeZone: TimeZone): LocalDate {
   return formatUtcDate(epochMs + timeZone.getUtcOffsetMinutes(epochMs) * MINUTE_MS);
 }

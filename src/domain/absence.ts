@@ -1,0 +1,39 @@
+import sumBy from 'lodash/sumBy';
+import { type DayStatus, findDay, getDayStatus } from './dayRecords';
+import { listDates, type LocalDate } from './localDate';
+import type { DayRecord, StepData } from './model';
+
+const MIN_ABSENCE_DAYS = 3;
+
+export interface AbsenceSummary {
+  dayCount: number;
+  metDayCount: number;
+  missedDayCount: number;
+  noDataDayCount: number;
+  addedSteps: number;
+  walkbackSteps: number;
+}
+
+function countDays(records: DayRecord[], status: DayStatus): number {
+  return records.filter(record => getDayStatus(record) === status).length;
+}
+
+/** Summarizes the days finalized from `lastForegroundDate` on. Returns null for a short absence. */
+export function summarizeAbsence(
+  stepData: StepData,
+  lastForegroundDate: LocalDate,
+): AbsenceSummary | null {
+  const dates = listDates(lastForegroundDate, stepData.history.lastFinalizedDate);
+  const records = dates.flatMap(date => findDay(stepData, date) ?? []);
+  if (records.length < MIN_ABSENCE_DAYS) {
+    return null;
+  }
+  return {
+    dayCount: records.length,
+    metDayCount: countDays(records, 'met'),
+    missedDayCount: countDays(records, 'missed'),
+    noDataDayCount: countDays(records, 'noData'),
+    addedSteps: sumBy(records, record => record.shortfall),
+    walkbackSteps: sumBy(records, record => record.surplusApplied),
+  };
+}
