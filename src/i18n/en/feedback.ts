@@ -1,0 +1,33 @@
+export const feedback = {
+  title: 'Send feedback',
+  editTitle: 'Edit message',
+  category: 'Category',
+  categories: { opinion: 'Opinion', bug: 'Bug' },
+  message: 'Your message',
+  placeholder: {
+    opinion: 'What do you like, or what would make Trundle better?',
+    bug: 'What happened, and what did you expect?',
+  },
+  counter: '{{length, number}} / {{maxLength, number}}',
+  counterDescription: '{{length, number}} of {{maxLength, number}} characters',
+  error: {
+    tooShort: 'Write at least 10 characters',
+    tooLong: 'Keep it to 2,000 characters',
+    unsupportedCharacter: "Pasted text holds a hidden character that we can't send",
+  },
+  includeVersion: 'Include app version {{version}}',
+  privacyHint: 'Only this form is sent. Never your steps or weight.',
+  send: 'Send',
+  sending: 'Sending',
+  outbox: 'Your messages',
+  status: {
+    sending: 'Sending…',
+    pending: "Waiting. We'll send it when you're online.",
+    sent: 'Sent. Written {{date}}.',
+    failed: "Couldn't be sent. Tap to edit and send again.",
+  },
+  discardTitle: 'Discard your message?',
+  discardMessage: "You haven't sent it yet. If you leave now, what you typed is lost.",
+  discardConfirm: 'Discard',
+  discardCancel: 'Keep writing',
+};
