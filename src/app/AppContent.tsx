@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { ScreenContainer } from '../components/ScreenContainer';
+import { RootStack } from '../navigation/RootStack';
+import { useAdStatus } from '../services/useAdStatus';
+import { useSessionStore } from '../store/StoresContext';
+import { ErrorBoundary } from './ErrorBoundary';
+import { LifecycleEffects } from './LifecycleEffects';
+import { ToastHost } from './ToastHost';
+
+export function AppContent({ AdPlayerView }: { AdPlayerView: ComponentType }): ReactElement {
+  const { isDark } = useTheme();
+  const hasLaunched = useSessionStore(state => state.hasLaunched);
+  const isAdShowing = useAdStatus() === 'showing';
+
+  return (
+    <>
+      <LifecycleEffects />
+      <ErrorBoundary>
+        <ScreenContainer aria-hidden={isAdShowing}>
+          {hasLaunched && (
+            <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
+              <RootStack />
+            </NavigationContainer>
+          )}
+        </ScreenContainer>
+        <AdPlayerView />
+        <ToastHost />
+      </ErrorBoundary>
+    </>
+  );
+}

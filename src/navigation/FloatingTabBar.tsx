@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled, { useTheme } from 'styled-components/native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { Routes } from '../routes';
+import { getTabBarOffset, RADII, TAB_BAR_HEIGHT } from '../theme/layout';
+
+const TABS = [
+  { name: Routes.home, icon: Footprints },
+  { name: Routes.history, icon: ChartColumn },
+  { name: Routes.settings, icon: Settings },
+];
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const selectedName = state.routeNames[state.index];
+
+  return (
+    <Bar
+      role="tablist"
+      style={{ bottom: getTabBarOffset(insets.bottom), boxShadow: `0 6px 20px ${colors.shadow}` }}
+    >
+      {TABS.map(({ name, icon }) => {
+        const isSelected = name === selectedName;
+        const color = isSelected ? 'primaryText' : 'secondaryText';
+        return (
+          <Tab
+            key={name}
+            testID={`tab-${name}`}
+            role="tab"
+            aria-label={t(`tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            $isSelected={isSelected}
+          >
+            <Icon icon={icon} color={color} size={22} />
+            <Text variant="smallBold" color={color} hasLimitedScale>
+              {t(`tabs.${name}`)}
+            </Text>
+          </Tab>
+        );
+      })}
+    </Bar>
+  );
+}
+
+const Bar = styled.View`
+  position: absolute;
+  left: 10%;
+  right: 10%;
+  height: ${TAB_BAR_HEIGHT}px;
+  flex-direction: row;
+  padding: 5px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
+  border-radius: ${RADII.pill}px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Tab = styled(Touchable)<{ $isSelected: boolean }>`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${RADII.pill}px;
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primaryTint' : 'card']};
+`;
