@@ -1,0 +1,7 @@
+export function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (element === null) {
+    throw new Error(`the page has no element with id "${id}"`);
+  }
+  return element;
+}

@@ -1,0 +1,36 @@
+import { getElement } from '../pages/getElement';
+import { createAppHost } from './appHost';
+import { createDevice } from './device';
+import { createDeviceControls } from './deviceControls';
+import { installDisplayControls } from './display';
+import { exposeControls } from './previewControls';
+import { openPersistentProfile } from './profile';
+import { startStatusBar } from './systemUi';
+
+function reportFailure(error: Error): void {
+  getElement('preview-error').textContent = error.message;
+  document.documentElement.dataset.previewStatus = 'failed';
+}
+
+async function startPhone(): Promise<void> {
+  const parameters = new URLSearchParams(window.location.search);
+  const displayControls = installDisplayControls();
+  const device = createDevice(openPersistentProfile());
+  const appHost = createAppHost(device, getElement('app'));
+
+  async function launchApp(): Promise<void> {
+    await displayControls.setFontScale(Number(parameters.get('fontScale') ?? 1));
+    // A phone has the fonts before the first layout.
+    await Promise.all([...document.fonts].map(font => font.load()));
+    await appHost.relaunchApp();
+    document.documentElement.dataset.previewStatus = 'ready';
+  }
+
+  startStatusBar(device);
+  exposeControls(
+    { ...appHost, ...createDeviceControls(device), ...displayControls },
+    launchApp().catch(reportFailure),
+  );
+}
+
+startPhone().catch(reportFailure);

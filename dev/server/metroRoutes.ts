@@ -1,0 +1,20 @@
+import { FONTS } from '../../src/theme/typography';
+
+const ENTRY_POINTS = ['/dev/phone/main'];
+
+export const BUNDLE_PATHS = ENTRY_POINTS.map(entryPoint => `${entryPoint}.bundle`);
+
+const SOURCE_MAP_PATHS = ENTRY_POINTS.map(entryPoint => `${entryPoint}.map`);
+
+/** Maps each public path to its Metro URL. Metro alone would serve any file of the project. */
+export const METRO_ROUTES = new Map<string, string>([
+  ['/phone', '/assets/dev/pages/phone.html'],
+  ['/phone.css', '/assets/dev/pages/phone.css'],
+  ['/fonts.css', '/assets/dev/pages/fonts.css'],
+  ['/mascot.svg', '/assets/art/mascot/nudge.svg'],
+  ['/walking-tip.mp4', '/assets/src/assets/video/walking-tip.mp4'],
+  ...Object.values(FONTS).map(
+    font => [`/fonts/${font}.ttf`, `/assets/src/assets/fonts/${font}.ttf`] as const,
+  ),
+  ...[...BUNDLE_PATHS, ...SOURCE_MAP_PATHS].map(path => [path, `${path}?platform=web`] as const),
+]);
