@@ -20,9 +20,11 @@ function createProject(displayName, platform, testExtension) {
   };
 }
 
-function createComponentProject(platform) {
+/** Runs every `*.test.tsx` file as `platform`, except those named for `otherPlatform`. */
+function createComponentProject(platform, otherPlatform) {
   return {
     ...createProject(platform, platform, 'tsx'),
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`],
     setupFilesAfterEnv: ['<rootDir>/test/setUpComponentTests.ts'],
   };
 }
@@ -32,7 +34,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject('unit', 'ios', 'ts'),
-    createComponentProject('ios'),
-    createComponentProject('android'),
+    createComponentProject('ios', 'android'),
+    createComponentProject('android', 'ios'),
   ],
 };

@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -10,3 +11,18 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+function throwConsoleMessage(...messageParts) {
+  throw new Error(`unexpected console output: ${format(...messageParts)}`);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(throwConsoleMessage);
+  jest.spyOn(console, 'error').mockImplementation(throwConsoleMessage);
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+});

@@ -5,32 +5,63 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import { ListSection } from '../../components/ListSection';
+import styled from 'styled-components/native';
+import { InsetPanel } from '../../components/Card';
+import { Row } from '../../components/Flex';
+import { Hint } from '../../components/Hint';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useLayoutClass } from '../../components/useLayoutClass';
 import type { AbsenceSummary } from '../../domain/absence';
 import { formatNumber } from '../../i18n/format';
 
+const FULL_WIDTH = '100%';
+
 const FIGURES = [
-  { field: 'metDayCount', icon: CalendarCheck, tone: 'met' },
-  { field: 'missedDayCount', icon: CalendarX, tone: 'debt' },
-  { field: 'noDataDayCount', icon: CircleDashed, tone: 'neutral' },
-  { field: 'addedSteps', icon: Package, tone: 'debt' },
-  { field: 'walkbackSteps', icon: Footprints, tone: 'met' },
+  { field: 'metDayCount', icon: CalendarCheck, color: 'met', minWidth: '28%' },
+  { field: 'missedDayCount', icon: CalendarX, color: 'debt', minWidth: '28%' },
+  { field: 'noDataDayCount', icon: CircleDashed, color: 'secondaryText', minWidth: '28%' },
+  { field: 'addedSteps', icon: Package, color: 'debt', minWidth: '45%' },
+  { field: 'walkbackSteps', icon: Footprints, color: 'met', minWidth: '45%' },
 ] as const;
 
 export function AbsenceFigures({ summary }: { summary: AbsenceSummary }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayoutClass();
+
   return (
-    <ListSection>
-      {FIGURES.map(({ field, icon, tone }) => (
-        <ListRow
-          key={field}
-          icon={icon}
-          tone={tone}
-          title={t(`absence.${field}`)}
-          value={formatNumber(summary[field])}
-        />
-      ))}
-    </ListSection>
+    <Grid>
+      {FIGURES.map(({ field, icon, color, minWidth }) => {
+        const label = t(`absence.${field}`);
+        const value = formatNumber(summary[field]);
+        return (
+          <Figure
+            key={field}
+            accessible
+            aria-label={t('common.labelledValue', { label, value })}
+            style={{ minWidth: hasLargeText ? FULL_WIDTH : minWidth }}
+          >
+            <Row $gap={6}>
+              <Icon icon={icon} color={color} />
+              <Text variant="heading">{value}</Text>
+            </Row>
+            <Hint variant="small" align="center">
+              {label}
+            </Hint>
+          </Figure>
+        );
+      })}
+    </Grid>
   );
 }
+
+const Grid = styled.View`
+  flex-flow: row wrap;
+  gap: 8px;
+`;
+
+const Figure = styled(InsetPanel)`
+  flex: 1;
+  align-items: center;
+  padding: 12px 4px;
+`;

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createOnboardedServices,
+  fillField,
+  openTab,
+  pressAndroidBack,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
+import { startVideoAd } from '../../test/renderVideoAd';
+
+test('closes only the topmost sheet', async () => {
+  await renderApp(createOnboardedServices());
+  await openTab('Settings');
+  await pressButton('Weight: 60 kg');
+
+  await pressAndroidBack();
+
+  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+});
+
+test('asks before it discards unsent feedback', async () => {
+  await renderApp(createOnboardedServices());
+  await openTab('Settings');
+  await pressButton('Send feedback');
+  await fillField('Your message', 'Half a thought');
+
+  await pressAndroidBack();
+
+  expect(screen.getByRole('heading', { name: 'Discard your message?' })).toBeOnTheScreen();
+});
+
+test('dismisses the video without a reward', async () => {
+  await startVideoAd();
+
+  await pressAndroidBack();
+
+  expect(screen.getByTestId('debt-balance')).toHaveTextContent('5,000');
+});
