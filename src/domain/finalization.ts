@@ -7,7 +7,10 @@ export const CORRECTABLE_DAY_COUNT = 6;
 
 /**
  * Returns the days that a refresh can change, oldest first: the unfinalized days, the correctable
- * days, today and any later record. A date without a record gets an empty day with `quota`.
+ * days and today. A date without a record gets an empty day with `quota`.
+ *
+ * Records after today are included only when `quota` differs from that of the last refresh. A clock
+ * that is set back puts finalized days after today, and they must keep their snapshots.
  */
 export function listRefreshDays(stepData: StepData, today: LocalDate, quota: number): DayInput[] {
   const { lastFinalizedDate, dayRecords } = stepData.history;
@@ -15,9 +18,10 @@ export function listRefreshDays(stepData: StepData, today: LocalDate, quota: num
     addDays(lastFinalizedDate, 1),
     addDays(today, -CORRECTABLE_DAY_COUNT),
   );
+  const isQuotaChanged = quota !== stepData.todayRecord.quota;
   const trackedDates = listDates(
     getLaterDate(firstOpenDate, getStartDate(stepData)),
-    getLaterDate(today, dayRecords.at(-1)?.date ?? today),
+    isQuotaChanged ? getLaterDate(today, dayRecords.at(-1)?.date ?? today) : today,
   );
   const dates = trackedDates.includes(today) ? trackedDates : [today, ...trackedDates];
 
