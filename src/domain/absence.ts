@@ -3,7 +3,7 @@ import { type DayStatus, findDay, getDayStatus } from './dayRecords';
 import { listDates, type LocalDate } from './localDate';
 import type { DayRecord, StepData } from './model';
 
-const MIN_ABSENCE_DAYS = 3;
+export const MIN_ABSENCE_DAYS = 3;
 
 export interface AbsenceSummary {
   dayCount: number;

@@ -88,7 +88,9 @@ export const weightSchema = createRangeSchema(20, 300, 'weightOutOfRange').multi
   0.1,
   'weightPrecision' satisfies NumberError,
 );
-const stepsSchema = createRangeSchema(0, 100_000, 'stepsOutOfRange');
+export const stepsSchema = createRangeSchema(0, 100_000, 'stepsOutOfRange').int(
+  'integerRequired' satisfies NumberError,
+);
 
 export const quotaTextSchema = createTextSchema(parseInteger, 'quotaOutOfRange', quotaSchema);
 export const weightTextSchema = createTextSchema(parseWeight, 'weightOutOfRange', weightSchema);

@@ -83,6 +83,6 @@ export function restoreStepData(
     return { history, todayRecord };
   }
   const fallbackRecord =
-    findRecord(history.dayRecords, history.lastFinalizedDate) ?? history.dayRecords[0];
+    findRecord(history.dayRecords, addDays(history.lastFinalizedDate, 1)) ?? history.dayRecords[0];
   return fallbackRecord === undefined ? null : { history, todayRecord: fallbackRecord };
 }

@@ -15,6 +15,8 @@ export interface StepState {
   coverageStartDate: LocalDate | null;
   /** The unfinalized dates whose last read failed, oldest first. */
   waitingDates: LocalDate[];
+  /** True when a process kill or a failure fell between the two writes. The next save does both. */
+  hasPartialWrite: boolean;
   /** Writes the parts of `stepData` that changed. */
   saveStepData(stepData: StepData): void;
 }
@@ -24,19 +26,26 @@ export function createStepStore({ storage, clock }: Services): StoreApi<StepStat
     stepData: createStepData(getToday(clock), DEFAULT_PROFILE.dailyQuota, getIsoTimestamp(clock)),
     coverageStartDate: null,
     waitingDates: [],
+    hasPartialWrite: false,
     saveStepData(stepData) {
-      const previous = get().stepData;
-      const isHistoryChanged = stepData.history !== previous.history;
-      const isTodayChanged = !shallow(stepData.todayRecord, previous.todayRecord);
+      const { stepData: previous, hasPartialWrite } = get();
+      const isHistoryChanged = hasPartialWrite || stepData.history !== previous.history;
+      const isTodayChanged =
+        hasPartialWrite || !shallow(stepData.todayRecord, previous.todayRecord);
       // At a date change the history takes the outgoing day before `todayRecord` is overwritten.
       if (isHistoryChanged) {
         writeStoredValue(storage, 'stepHistory', stepData.history);
       }
       if (isTodayChanged && isTodayTracked(stepData)) {
-        writeStoredValue(storage, 'todayRecord', stepData.todayRecord);
+        try {
+          writeStoredValue(storage, 'todayRecord', stepData.todayRecord);
+        } catch (error) {
+          set({ hasPartialWrite: isHistoryChanged });
+          throw error;
+        }
       }
       if (isHistoryChanged || isTodayChanged) {
-        set({ stepData });
+        set({ stepData, hasPartialWrite: false });
       }
     },
   }));

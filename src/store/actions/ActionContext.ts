@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../services/Services';
 import type { OutboxState } from '../outboxStore';
 import type { PermissionState } from '../permissionStore';
-import type { SessionState } from '../sessionStore';
+import type { DataStatus, SessionState } from '../sessionStore';
 import type { SettingsState } from '../settingsStore';
 import type { StepState } from '../stepStore';
 import type { ToastState } from '../toastStore';
@@ -24,4 +24,14 @@ export interface ActionContext extends StateStores {
 
 export function isDataReady({ sessionStore }: ActionContext): boolean {
   return sessionStore.getState().dataStatus === 'ready';
+}
+
+export class DataStatusError extends Error {}
+
+/** In any other status the stores do not mirror the storage, and a write would replace its data. */
+export function assertDataStatus({ sessionStore }: ActionContext, expected: DataStatus): void {
+  const { dataStatus } = sessionStore.getState();
+  if (dataStatus !== expected) {
+    throw new DataStatusError(`dataStatus must be "${expected}", received "${dataStatus}"`);
+  }
 }

@@ -5,7 +5,10 @@ import type { Milestone } from '../../domain/streak';
 import type { DeliveryResult } from '../../services/FeedbackClient';
 import type { SettingsChange } from './settingsActions';
 
-/** No action throws or rejects. One that fails shows a toast and returns false. */
+/**
+ * No action throws or rejects. One that fails shows a toast and returns false. One that would write
+ * in the wrong `dataStatus`, such as a save queued behind an erase, only returns false.
+ */
 export interface Actions {
   enterForeground(): Promise<boolean>;
   retryLoadingData(): Promise<boolean>;

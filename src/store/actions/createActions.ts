@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
+import type { WalkerProfile } from '../../domain/settings';
 import { StorageWriteError } from '../persistence/storedValues';
-import type { ActionContext } from './ActionContext';
+import { type ActionContext, assertDataStatus, DataStatusError } from './ActionContext';
 import type { Actions } from './Actions';
 import { eraseAllData } from './dataActions';
 import {
-  completeOnboarding,
+  beginOnboarding,
   enterBackground,
   enterForeground,
+  finishOnboarding,
   retryLoadingData,
   runBackgroundRefresh,
 } from './lifecycleActions';
@@ -24,22 +26,33 @@ function reportFailure({ toastStore }: ActionContext, error: unknown): false {
     showToast('saveFailed');
   } else if (error instanceof DateNotEditableError) {
     showToast('dateNotEditable');
-  } else {
+  } else if (!(error instanceof DataStatusError)) {
     console.error(error);
     showToast('unexpectedError');
   }
   return false;
 }
 
+function requireData<Args extends unknown[], Result>(
+  action: Action<Args, Result>,
+): Action<Args, Result> {
+  return (context, ...args) => {
+    assertDataStatus(context, 'ready');
+    return action(context, ...args);
+  };
+}
+
 export function createActions(context: ActionContext): Actions {
   const { stepSource, notifier, rewardedAd } = context.services;
   const enqueueTask = pLimit(1);
 
-  function reportOutcome(task: Promise<unknown>): Promise<boolean> {
-    return task.then(
-      () => true,
-      error => reportFailure(context, error),
-    );
+  /** `task` resolves false for a failure that is already reported. */
+  async function runTask(task: () => Promise<boolean | void>): Promise<boolean> {
+    try {
+      return (await task()) !== false;
+    } catch (error) {
+      return reportFailure(context, error);
+    }
   }
 
   function bindImmediate<Args extends unknown[]>(action: Action<Args, void>) {
@@ -57,47 +70,60 @@ export function createActions(context: ActionContext): Actions {
   function bindQueued<Args extends unknown[]>(action: Action<Args, Promise<void>>) {
     return (...args: Args): Promise<boolean> =>
       enqueueTask(() =>
-        reportOutcome(action(context, ...args)).finally(bindImmediate(syncUiState)),
+        runTask(() => action(context, ...args)).finally(bindImmediate(syncUiState)),
       );
   }
 
   const enqueueRefresh = bindQueued<[]>(refreshSteps);
-  const enqueueReset = bindQueued(resetDebt);
+  const enqueueReset = bindQueued(requireData(resetDebt));
+  const enqueueOnboardingStart = bindQueued(beginOnboarding);
+  const enqueueOnboardingEnd = bindQueued(finishOnboarding);
 
-  async function watchAd(): Promise<void> {
+  /** A prompt waits for the user and has no timeout, so it runs outside the queue. */
+  async function completeOnboarding(profile: WalkerProfile): Promise<boolean> {
+    if (!(await enqueueOnboardingStart(profile))) {
+      return false;
+    }
+    // A failed prompt equals a denial: the refresh reads both statuses, and Settings can ask again.
+    await stepSource.requestPermission().catch(() => 'denied');
+    await notifier.requestPermission().catch(() => 'denied');
+    return enqueueOnboardingEnd();
+  }
+
+  async function watchAd(): Promise<boolean> {
     if (rewardedAd.getStatus() === 'showing') {
-      return;
+      return true;
     }
     const result = await rewardedAd.showAd();
     rewardedAd.loadAd();
     if (result === 'rewarded') {
-      await enqueueReset();
-    } else {
-      context.toastStore.getState().showToast(result === 'dismissed' ? 'adDismissed' : 'adFailed');
+      return enqueueReset();
     }
+    context.toastStore.getState().showToast(result === 'dismissed' ? 'adDismissed' : 'adFailed');
+    return false;
   }
 
   return {
     enterForeground: bindQueued(enterForeground),
     retryLoadingData: bindQueued(retryLoadingData),
     enterBackground: bindImmediate(enterBackground),
-    runBackgroundRefresh: () => enqueueTask(() => reportOutcome(runBackgroundRefresh(context))),
-    completeOnboarding: bindQueued(completeOnboarding),
+    runBackgroundRefresh: () => enqueueTask(() => runTask(() => runBackgroundRefresh(context))),
+    completeOnboarding: profile => runTask(() => completeOnboarding(profile)),
     eraseAllData: bindQueued(eraseAllData),
     refreshSteps: () => enqueueRefresh(),
     pollTodaySteps: bindQueued(pollTodaySteps),
-    saveManualEntry: bindQueued(saveManualEntry),
-    saveQuota: bindQueued(saveQuota),
-    updateSettings: bindQueued(updateSettings),
+    saveManualEntry: bindQueued(requireData(saveManualEntry)),
+    saveQuota: bindQueued(requireData(saveQuota)),
+    updateSettings: bindQueued(requireData(updateSettings)),
     requestMotionPermission: () =>
-      reportOutcome(stepSource.requestPermission().then(() => enqueueRefresh())),
+      runTask(() => stepSource.requestPermission().then(() => enqueueRefresh())),
     requestNotificationPermission: () =>
-      reportOutcome(notifier.requestPermission().then(() => enqueueRefresh())),
-    watchAd: () => reportOutcome(watchAd()),
-    recordCelebration: bindImmediate(recordCelebration),
+      runTask(() => notifier.requestPermission().then(() => enqueueRefresh())),
+    watchAd: () => runTask(watchAd),
+    recordCelebration: bindImmediate(requireData(recordCelebration)),
     markAbsenceSeen: () => context.sessionStore.setState({ unseenAbsence: null }),
-    changeMascotLine: bindImmediate(changeMascotLine),
-    addOutboxItem: bindImmediate(addOutboxItem),
+    changeMascotLine: bindImmediate(requireData(changeMascotLine)),
+    addOutboxItem: bindImmediate(requireData(addOutboxItem)),
     recordDelivery: bindImmediate(recordDelivery),
   };
 }

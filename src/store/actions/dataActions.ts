@@ -10,6 +10,7 @@ import {
 import type { DataStatus } from '../sessionStore';
 import { INITIAL_UI_STATE } from '../uiStore';
 import type { ActionContext } from './ActionContext';
+import { cancelReminders } from './reminderActions';
 
 function readIntoStores(context: ActionContext): DataStatus {
   const { storage } = context.services;
@@ -18,7 +19,8 @@ function readIntoStores(context: ActionContext): DataStatus {
     return 'onboarding';
   }
   const history = readStoredValue(storage, 'stepHistory');
-  const stepData = history && restoreStepData(history, readStoredValue(storage, 'todayRecord'));
+  const todayRecord = readStoredValue(storage, 'todayRecord');
+  const stepData = history && restoreStepData(history, todayRecord);
   if (stepData === null) {
     return 'unreadable';
   }
@@ -28,7 +30,12 @@ function readIntoStores(context: ActionContext): DataStatus {
   readStoredValue(storage, 'stepProvider');
 
   context.settingsStore.setState({ settings });
-  context.stepStore.setState({ stepData, coverageStartDate: null, waitingDates: [] });
+  context.stepStore.setState({
+    stepData,
+    coverageStartDate: null,
+    waitingDates: [],
+    hasPartialWrite: stepData.todayRecord !== todayRecord,
+  });
   context.outboxStore.setState({ items });
   context.uiStore.setState({ uiState });
   return 'ready';
@@ -65,10 +72,13 @@ export function createInitialData(context: ActionContext, profile: WalkerProfile
   readIntoStores(context);
 }
 
+/** The removal of `settings` commits the erase, so the app is in onboarding whatever fails later. */
 export async function eraseAllData(context: ActionContext): Promise<void> {
-  const { storage, notifier } = context.services;
-  removeStoredValues(storage);
+  const { storage } = context.services;
+  // First, because a launch that finds no settings does not touch the schedule.
+  await cancelReminders(context);
+  removeStoredValues(storage, ['settings']);
   context.sessionStore.setState({ dataStatus: 'onboarding', unseenAbsence: null });
   context.outboxStore.setState({ items: [] });
-  await notifier.cancelAllReminders();
+  removeStoredValues(storage);
 }

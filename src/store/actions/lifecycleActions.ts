@@ -1,5 +1,5 @@
 import type { WalkerProfile } from '../../domain/settings';
-import { type ActionContext, isDataReady } from './ActionContext';
+import { type ActionContext, assertDataStatus, isDataReady } from './ActionContext';
 import { createInitialData, loadStoredData } from './dataActions';
 import { refreshSteps } from './refreshActions';
 import { changeMascotLine } from './uiActions';
@@ -35,15 +35,16 @@ export async function runBackgroundRefresh(context: ActionContext): Promise<void
   await refreshSteps(context, 'background');
 }
 
-export async function completeOnboarding(
+export async function beginOnboarding(
   context: ActionContext,
   profile: WalkerProfile,
 ): Promise<void> {
-  const { stepSource, notifier } = context.services;
+  loadStoredData(context);
+  assertDataStatus(context, 'onboarding');
   createInitialData(context, profile);
-  // A failed prompt equals a denial: the refresh reads both statuses, and Settings can ask again.
-  await stepSource.requestPermission().catch(() => 'denied');
-  await notifier.requestPermission().catch(() => 'denied');
+}
+
+export async function finishOnboarding(context: ActionContext): Promise<void> {
   context.sessionStore.setState({ dataStatus: 'ready' });
   await refreshSteps(context);
 }

@@ -61,7 +61,7 @@ export async function refreshSteps(
   await syncReminder(context);
 }
 
-/** Reads today only. Leaves a date change to `refreshSteps`. */
+/** Reads today only. After a date change it discards the reading and runs `refreshSteps`. */
 export async function pollTodaySteps(context: ActionContext): Promise<void> {
   const { services, settingsStore, stepStore } = context;
   if (!isDataReady(context) || settingsStore.getState().settings.stepSource !== 'sensor') {
@@ -73,6 +73,7 @@ export async function pollTodaySteps(context: ActionContext): Promise<void> {
     services.stepSource.getTodaySteps(),
   );
   if (getToday(services.clock) !== today) {
+    await refreshSteps(context, services.appLifecycle.getAppState());
     return;
   }
 

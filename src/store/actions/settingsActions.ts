@@ -10,8 +10,14 @@ export type SettingsChange = Partial<
 /** The first refresh gives the days that have ended the old quota; the second gives today the new. */
 export async function saveQuota(context: ActionContext, dailyQuota: number): Promise<void> {
   await refreshSteps(context);
-  context.settingsStore.getState().saveSettings({ dailyQuota });
-  await refreshSteps(context);
+  const { settings: previousSettings, saveSettings } = context.settingsStore.getState();
+  saveSettings({ dailyQuota });
+  try {
+    await refreshSteps(context);
+  } catch (error) {
+    saveSettings({ dailyQuota: previousSettings.dailyQuota });
+    throw error;
+  }
 }
 
 export async function updateSettings(

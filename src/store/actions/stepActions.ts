@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../domain/localDate';
 import { findEditableRecord, listEntryOptions } from '../../domain/manualEntry';
 import type { DayInput } from '../../domain/model';
+import { stepsSchema } from '../../domain/numberSchemas';
 import { recordReset, updateStepData } from '../../domain/stepData';
 import { markCelebrated, type Milestone } from '../../domain/streak';
 import { getIsoTimestamp } from '../../services/Clock';
@@ -23,7 +24,7 @@ export async function saveManualEntry(
   if (record === null) {
     throw new DateNotEditableError(`date "${date}" is closed to manual entry`);
   }
-  const day: DayInput = { ...record, steps, source: 'manual' };
+  const day: DayInput = { ...record, steps: stepsSchema.parse(steps), source: 'manual' };
   const updatedAt = getIsoTimestamp(context.services.clock);
   saveStepData(updateStepData(stepData, { days: [day], updatedAt }));
   await syncReminder(context);

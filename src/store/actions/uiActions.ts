@@ -1,5 +1,5 @@
-import { summarizeAbsence } from '../../domain/absence';
-import { addDays } from '../../domain/localDate';
+import { MIN_ABSENCE_DAYS, summarizeAbsence } from '../../domain/absence';
+import { addDays, countDaysBetween } from '../../domain/localDate';
 import { getMascotMood, pickMascotLine } from '../../domain/mascot';
 import { en } from '../../i18n/en';
 import { type ActionContext, isDataReady } from './ActionContext';
@@ -11,16 +11,18 @@ export function changeMascotLine({ stepStore, uiStore }: ActionContext): void {
   saveUiState({ mascotLine: pickMascotLine(mood, lineCount, uiState.mascotLine) });
 }
 
-/** Waits until yesterday is finalized, so that a failed read does not produce a partial summary. */
+/** After an absence it waits until yesterday is finalized, so that the summary is complete. */
 function recordForegroundDate({ stepStore, uiStore, sessionStore }: ActionContext): void {
   const { stepData } = stepStore.getState();
   const { uiState, saveUiState } = uiStore.getState();
   const today = stepData.todayRecord.date;
-  if (stepData.history.lastFinalizedDate !== addDays(today, -1)) {
+  const lastForegroundDate = uiState.lastForegroundDate ?? today;
+  const isAfterAbsence = countDaysBetween(lastForegroundDate, today) >= MIN_ABSENCE_DAYS;
+  if (isAfterAbsence && stepData.history.lastFinalizedDate !== addDays(today, -1)) {
     return;
   }
   saveUiState({ lastForegroundDate: today });
-  const unseenAbsence = summarizeAbsence(stepData, uiState.lastForegroundDate ?? today);
+  const unseenAbsence = summarizeAbsence(stepData, lastForegroundDate);
   if (unseenAbsence !== null) {
     sessionStore.setState({ unseenAbsence });
   }

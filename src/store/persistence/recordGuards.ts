@@ -20,6 +20,7 @@ export function isDayRecord(value: unknown): value is DayRecord {
     isLocalDate(record.date) &&
     isCount(record.steps) &&
     isCount(record.quota) &&
+    record.quota !== 0 &&
     (record.source === 'sensor' || record.source === 'manual') &&
     typeof record.hasSensorRecord === 'boolean' &&
     (record.utcOffsetMinutes === null || typeof record.utcOffsetMinutes === 'number') &&
@@ -28,6 +29,11 @@ export function isDayRecord(value: unknown): value is DayRecord {
     isCount(record.surplusApplied) &&
     typeof record.finalized === 'boolean'
   );
+}
+
+/** Lookups use binary search, and the replay would charge a repeated date twice. */
+export function hasAscendingDates(records: DayRecord[]): boolean {
+  return records.every((record, index) => record.date > (records[index - 1]?.date ?? ''));
 }
 
 export function isDebtEntry(value: unknown): value is DebtEntry {

@@ -4,7 +4,7 @@ import { LOCAL_DATE_PATTERN, LOCAL_TIME_PATTERN, type LocalDate } from '../../do
 import { MASCOT_MOODS, type MascotLine } from '../../domain/mascot';
 import type { DayRecord, OutboxItem, Settings, StepHistory } from '../../domain/model';
 import { quotaSchema, weightSchema } from '../../domain/numberSchemas';
-import { isDayRecord, isDebtEntry } from './recordGuards';
+import { hasAscendingDates, isDayRecord, isDebtEntry } from './recordGuards';
 
 export interface UiState {
   mascotLine: MascotLine | null;
@@ -48,7 +48,9 @@ export const STORAGE_SCHEMAS: { [Key in StorageKey]: z.ZodType<StoredValues[Key]
     onboardingDate: localDateSchema,
   }),
   stepHistory: z.object({
-    dayRecords: createArraySchema(isDayRecord),
+    dayRecords: createArraySchema(isDayRecord).refine(
+      records => records.length > 0 && hasAscendingDates(records),
+    ),
     resetDates: z.array(localDateSchema),
     lastFinalizedDate: localDateSchema,
     debtEntries: createArraySchema(isDebtEntry),

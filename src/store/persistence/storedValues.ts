@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { STORAGE_SCHEMAS, type StorageKey, type StoredValues } from './storageSchemas';
 
 const FORMAT_VERSION = 1;
+const STORAGE_KEYS = Object.keys(STORAGE_SCHEMAS) as StorageKey[];
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
@@ -25,11 +26,18 @@ export function readStoredValue<Key extends StorageKey>(
   }
 }
 
+/**
+ * Throws `ZodError` for `data` that the next launch could not read. `stepHistory` is exempt: the
+ * replay builds it from validated inputs, and the check would cost more than the write.
+ */
 export function writeStoredValue<Key extends StorageKey>(
   storage: KeyValueStorage,
   key: Key,
   data: StoredValues[Key],
 ): void {
+  if (key !== 'stepHistory') {
+    STORAGE_SCHEMAS[key].parse(data);
+  }
   try {
     storage.setString(key, JSON.stringify({ version: FORMAT_VERSION, data }));
   } catch (error) {
@@ -37,8 +45,8 @@ export function writeStoredValue<Key extends StorageKey>(
   }
 }
 
-export function removeStoredValues(storage: KeyValueStorage): void {
-  for (const key of Object.keys(STORAGE_SCHEMAS)) {
+export function removeStoredValues(storage: KeyValueStorage, keys = STORAGE_KEYS): void {
+  for (const key of keys) {
     try {
       storage.removeKey(key);
     } catch (error) {
