@@ -5,6 +5,9 @@ import { waitUntil } from './waitUntil';
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)"/;
 
+// The flags of the production command in docs/server.md.
+const NODE_FLAGS = ['--max-old-space-size=256', '--require', 'tsx/cjs'];
+
 /** A Node.js child process that runs a TypeScript server on a free port of the default host. */
 export class ServerProcess {
   stdout = '';
@@ -14,7 +17,7 @@ export class ServerProcess {
 
   /** Paths in `nodeArguments` are relative to the project directory. */
   constructor(nodeArguments: string[], environment: NodeJS.ProcessEnv) {
-    this.child = spawn(process.execPath, ['--require', 'tsx/cjs', ...nodeArguments], {
+    this.child = spawn(process.execPath, [...NODE_FLAGS, ...nodeArguments], {
       cwd: PROJECT_DIRECTORY,
       env: { PORT: '0', ...environment },
     });
