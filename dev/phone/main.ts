@@ -1,10 +1,12 @@
 import { getElement } from '../pages/getElement';
+import { getScenario } from '../scenarios';
 import { createAppHost } from './appHost';
 import { createDevice } from './device';
 import { createDeviceControls } from './deviceControls';
 import { installDisplayControls } from './display';
+import { playScenario } from './playScenario';
 import { exposeControls } from './previewControls';
-import { openPersistentProfile } from './profile';
+import { createScenarioProfile, openPersistentProfile } from './profile';
 import { startStatusBar } from './systemUi';
 
 function reportFailure(error: Error): void {
@@ -15,7 +17,9 @@ function reportFailure(error: Error): void {
 async function startPhone(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   const displayControls = installDisplayControls();
-  const device = createDevice(openPersistentProfile());
+  const scenarioName = parameters.get('scenario');
+  const scenario = scenarioName ? getScenario(scenarioName) : null;
+  const device = createDevice(scenario ? createScenarioProfile(scenario) : openPersistentProfile());
   const appHost = createAppHost(device, getElement('app'));
 
   async function launchApp(): Promise<void> {
@@ -23,6 +27,9 @@ async function startPhone(): Promise<void> {
     // A phone has the fonts before the first layout.
     await Promise.all([...document.fonts].map(font => font.load()));
     await appHost.relaunchApp();
+    if (scenario) {
+      await playScenario(scenario, device);
+    }
     document.documentElement.dataset.previewStatus = 'ready';
   }
 

@@ -1,6 +1,7 @@
 import type { RequestListener, ServerResponse } from 'node:http';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import type { MetroServer } from 'metro';
+import { SCENARIO_NAMES } from '../scenarios';
 import { METRO_ROUTES } from './metroRoutes';
 
 function sendBody(response: ServerResponse, status: number, type: string, body: string): void {
@@ -24,6 +25,8 @@ export function createRequestHandler(
       metroServer.processRequest(request, response, error =>
         sendBody(response, 500, 'text/plain', `Metro cannot serve ${path}: ${error}`),
       );
+    } else if (path === '/scenarios.json') {
+      sendBody(response, 200, 'application/json', JSON.stringify(SCENARIO_NAMES));
     } else if (path === '/config.js') {
       sendBody(response, 200, 'text/javascript', configScript);
     } else if (path === '/feedback' && proxyFeedback) {
