@@ -47,7 +47,14 @@ export function AdPlayer({ source, playback }: AdPlayerProps): ReactElement {
         controls={false}
         paused={!isShowing || !isForeground}
         muted={isMuted}
-        ignoreSilentSwitch="obey"
+        // Android applies this to a paused player too.
+        preventsDisplaySleepDuringVideoPlayback={isShowing}
+        // Otherwise the iOS player pauses under Control Center and does not resume.
+        playWhenInactive
+        // The Android player requests permanent audio focus, which stops other apps' music.
+        disableFocus
+        // iOS pauses when headphones disconnect. A change of `muted` also applies `paused` again.
+        onAudioBecomingNoisy={() => setIsMuted(true)}
         onLoad={({ duration }) => {
           setDurationSeconds(duration);
           finishLoading();
@@ -69,5 +76,6 @@ export function AdPlayer({ source, playback }: AdPlayerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  // Off screen, because a SurfaceView ignores opacity before Android 14.
+  hidden: { position: 'absolute', left: -2, width: 1, height: 1 },
 });

@@ -115,3 +115,44 @@ test('pauses in the background, which does not count as a stall', async () => {
   expect(getVideoProps().paused).toBe(true);
   expect(services.rewardedAd.getStatus()).toBe('showing');
 });
+
+test('resumes on returning to the foreground', async () => {
+  const services = await startVideoAd();
+
+  await setAppState(services, 'background');
+  await setAppState(services, 'foreground');
+
+  expect(getVideoProps().paused).toBe(false);
+});
+
+test('keeps playing in the inactive state of iOS', async () => {
+  await startVideoAd();
+
+  expect(getVideoProps().playWhenInactive).toBe(true);
+});
+
+test('allows display sleep while preloading', async () => {
+  await renderVideoAd();
+
+  expect(getVideoProps().preventsDisplaySleepDuringVideoPlayback).toBe(false);
+});
+
+test('prevents display sleep while showing', async () => {
+  await startVideoAd();
+
+  expect(getVideoProps().preventsDisplaySleepDuringVideoPlayback).toBe(true);
+});
+
+test('requests no audio focus', async () => {
+  await startVideoAd();
+
+  expect(getVideoProps().disableFocus).toBe(true);
+});
+
+test('mutes when the headphones disconnect', async () => {
+  await startVideoAd();
+
+  await emitVideoEvent('onAudioBecomingNoisy');
+
+  expect(getVideoProps().muted).toBe(true);
+});
