@@ -12,6 +12,7 @@ export interface AppHost {
   /** Launches the app if it is closed. */
   simulateForeground(): Promise<void>;
   runBackgroundRefresh(): Promise<void>;
+  isAppOpen(): Promise<boolean>;
 }
 
 async function waitUntilActive({ appProps }: AppProcess): Promise<void> {
@@ -71,5 +72,11 @@ export function createAppHost(device: Device, container: HTMLElement): AppHost {
     await appProps.stores.actions.runBackgroundRefresh();
   }
 
-  return { relaunchApp, closeApp, simulateForeground, runBackgroundRefresh };
+  return {
+    relaunchApp,
+    closeApp,
+    simulateForeground,
+    runBackgroundRefresh,
+    isAppOpen: async () => openProcess !== null,
+  };
 }

@@ -5,7 +5,7 @@ import { createDevice } from './device';
 import { createDeviceControls } from './deviceControls';
 import { installDisplayControls } from './display';
 import { playScenario } from './playScenario';
-import { exposeControls } from './previewControls';
+import { serializeControls } from './previewControls';
 import { createScenarioProfile, openPersistentProfile } from './profile';
 import { startStatusBar } from './systemUi';
 
@@ -34,10 +34,11 @@ async function startPhone(): Promise<void> {
   }
 
   startStatusBar(device);
-  exposeControls(
-    { ...appHost, ...createDeviceControls(device), ...displayControls },
-    launchApp().catch(reportFailure),
-  );
+  const startup = launchApp().catch(reportFailure);
+  window.previewControls = {
+    ...serializeControls({ ...appHost, ...createDeviceControls(device) }, startup),
+    ...displayControls,
+  };
 }
 
 startPhone().catch(reportFailure);

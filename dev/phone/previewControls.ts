@@ -13,13 +13,16 @@ declare global {
 }
 
 /** Calls run one at a time and after `startup`, so that none meets a half-launched app. */
-export function exposeControls(controls: PreviewControls, startup: Promise<void>): void {
+export function serializeControls<Controls extends object>(
+  controls: Controls,
+  startup: Promise<void>,
+): Controls {
   const enqueueTask = pLimit(1);
   enqueueTask(() => startup);
-  window.previewControls = mapValues(
+  return mapValues(
     controls,
     (method: (...args: unknown[]) => Promise<unknown>) =>
       (...args: unknown[]) =>
         enqueueTask(method, ...args),
-  ) as unknown as PreviewControls;
+  ) as Controls;
 }

@@ -1,6 +1,6 @@
 import { FONTS } from '../../src/theme/typography';
 
-const ENTRY_POINTS = ['/dev/phone/main'];
+const ENTRY_POINTS = ['/dev/phone/main', '/dev/panel/main'];
 
 export const BUNDLE_PATHS = ENTRY_POINTS.map(entryPoint => `${entryPoint}.bundle`);
 
@@ -8,6 +8,9 @@ const SOURCE_MAP_PATHS = ENTRY_POINTS.map(entryPoint => `${entryPoint}.map`);
 
 /** Maps each public path to its Metro URL. Metro alone would serve any file of the project. */
 export const METRO_ROUTES = new Map<string, string>([
+  ['/', '/assets/dev/pages/panel.html'],
+  ['/panel.css', '/assets/dev/pages/panel.css'],
+  ['/controls.css', '/assets/dev/pages/controls.css'],
   ['/phone', '/assets/dev/pages/phone.html'],
   ['/phone.css', '/assets/dev/pages/phone.css'],
   ['/fonts.css', '/assets/dev/pages/fonts.css'],

@@ -1,0 +1,5 @@
+import { createRoot } from 'react-dom/client';
+import { getElement } from '../pages/getElement';
+import { PreviewPage } from './PreviewPage';
+
+createRoot(getElement('preview')).render(<PreviewPage />);
