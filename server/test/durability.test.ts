@@ -1,4 +1,4 @@
-import { selectIds, startServer } from './fixtures';
+import { acquireLock, selectIds, startServer, waitForBlockedQueries } from './fixtures';
 import { postFeedback, startLoad } from './requests';
 import { waitUntil } from './waitUntil';
 
@@ -15,6 +15,9 @@ test('has stored every acknowledged id after SIGKILL under load', async () => {
   const { database, server, url } = await startServer({ RATE_LIMIT_PER_MINUTE: '1000000' });
   const load = startLoad(url, 50);
   await waitUntil(() => load.acknowledgedIds.length >= 500);
+  // With every pool connection blocked, uncommitted INSERTs are certain to exist at the kill.
+  await acquireLock(database);
+  await waitForBlockedQueries(database, 10);
 
   await server.stop('SIGKILL');
   await load.completion;
