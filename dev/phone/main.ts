@@ -7,6 +7,7 @@ import { installDisplayControls } from './display';
 import { playScenario } from './playScenario';
 import { serializeControls } from './previewControls';
 import { createScenarioProfile, openPersistentProfile } from './profile';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { startStatusBar } from './systemUi';
 
 function reportFailure(error: Error): void {
@@ -34,6 +35,7 @@ async function startPhone(): Promise<void> {
   }
 
   startStatusBar(device);
+  suppressClickAfterDrag();
   const startup = launchApp().catch(reportFailure);
   window.previewControls = {
     ...serializeControls({ ...appHost, ...createDeviceControls(device) }, startup),
