@@ -34,13 +34,22 @@ function scaleTextComponent(component: unknown, fontScaleStore: StoreApi<number>
   };
 }
 
-function installFontScale(): DisplayControls['setFontScale'] {
-  const fontScaleStore = createStore(() => 1);
+function reportFontScale(fontScaleStore: StoreApi<number>): void {
   const getUnscaledDimensions = Dimensions.get;
+  const addUnscaledListener = Dimensions.addEventListener.bind(Dimensions);
   Dimensions.get = name => ({
     ...getUnscaledDimensions(name),
     fontScale: fontScaleStore.getState(),
   });
+  Dimensions.addEventListener = (type, listener) =>
+    addUnscaledListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
+}
+
+function installFontScale(): DisplayControls['setFontScale'] {
+  const fontScaleStore = createStore(() => 1);
+  reportFontScale(fontScaleStore);
   scaleTextComponent(Text, fontScaleStore);
   scaleTextComponent(TextInput, fontScaleStore);
 

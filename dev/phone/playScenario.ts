@@ -23,6 +23,10 @@ async function performAction(action: ScenarioAction, { deviceStore }: Device): P
     fireEvent.click(await waitFor(() => getEnabledControl(action.press)));
   } else if ('fill' in action) {
     fireEvent.change(await screen.findByTestId(action.fill), { target: { value: action.text } });
+  } else if ('muteVideo' in action) {
+    for (const video of document.querySelectorAll('video')) {
+      video.muted = true;
+    }
   } else {
     deviceStore.setState(action.changeDevice);
   }

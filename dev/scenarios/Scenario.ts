@@ -12,6 +12,8 @@ export type ScenarioAction =
   | { press: string | RegExp }
   /** Replaces the text of the input with this test ID. */
   | { fill: string; text: string }
+  /** A browser plays a video without a real user gesture only if it is muted. */
+  | { muteVideo: true }
   | { changeDevice: Partial<DeviceState> };
 
 export interface Scenario {

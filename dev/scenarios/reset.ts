@@ -7,7 +7,16 @@ const actions = [openSheet, { press: en.adReset.watch }];
 
 export const resetScenarios: Scenarios = {
   'reset-confirm': { seed, actions: [openSheet], expectedText: en.adReset.title },
-  'reset-video': { seed, actions, expectedText: en.adReset.playerHint },
+  'reset-video': {
+    seed,
+    actions: [
+      openSheet,
+      { muteVideo: true },
+      { press: en.adReset.watch },
+      { press: en.adReset.mute },
+    ],
+    expectedText: en.adReset.playerHint,
+  },
   'reset-cleared-toast': {
     seed,
     device: { adOutcome: 'rewarded' },
