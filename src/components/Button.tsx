@@ -7,6 +7,7 @@ import { BUTTON_HEIGHT, RADII } from '../theme/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutClass } from './useLayoutClass';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -37,6 +38,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayoutClass();
   const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
   return (
     <Container
@@ -48,7 +50,7 @@ export function Button({
       $background={background}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+      {!isBusy && !hasLargeText && icon && <Icon icon={icon} color={foreground} />}
       <Text variant="subheading" color={foreground} align="center">
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../theme/colors';
+import type { TextVariant } from '../theme/typography';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ interface IconLabelProps {
   icon: LucideIcon;
   label: string;
   color: ColorName;
-  variant?: 'caption' | 'captionBold';
+  variant?: TextVariant;
 }
 
 export function IconLabel({

@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutClass } from './useLayoutClass';
 
 export interface ListRowProps {
   icon: LucideIcon;
@@ -23,10 +24,11 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { icon, tone, title, titleLineCount, value, description, accessory } = props;
+  const { hasLargeText } = useLayoutClass();
   return (
-    <Container $gap={4} accessible={accessory === undefined}>
-      <IconTile icon={icon} tone={tone} />
-      <Content>
+    <Container $gap={12} accessible={accessory === undefined}>
+      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
+      <FillColumn>
         <WrappingRow>
           <Title variant="bodyBold" numberOfLines={titleLineCount}>
             {title}
@@ -34,8 +36,8 @@ export function ListRow(props: ListRowProps): ReactElement {
           {value !== undefined && <Text color="secondaryText">{value}</Text>}
         </WrappingRow>
         {description !== undefined && <Hint>{description}</Hint>}
-      </Content>
-      {accessory}
+      </FillColumn>
+      {accessory !== undefined && <Accessory>{accessory}</Accessory>}
     </Container>
   );
 }
@@ -70,8 +72,8 @@ const Container = styled(Row)`
   padding: 11px 0;
 `;
 
-const Content = styled(FillColumn)`
-  margin-left: 8px;
+const Accessory = styled.View`
+  margin-left: -8px;
 `;
 
 const Title = styled(Text)`

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureDetector, ScrollView, usePanGesture } from 'react-native-gesture-handler';
+import { Pressable, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled, { useTheme } from 'styled-components/native';
 import { RADII, SPACING } from '../theme/layout';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { SHEET_SPRING, type SheetController } from './useSheet';
@@ -55,7 +56,8 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
   }));
 
   return (
-    <Overlay aria-modal onAccessibilityEscape={closeSheet}>
+    <Overlay role="dialog" aria-modal onAccessibilityEscape={closeSheet}>
+      <StatusBar barStyle="light-content" />
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
       />
@@ -77,9 +79,7 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
               <Title role="heading" variant="heading" align="center" hasLimitedScale>
                 {title}
               </Title>
-              <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-                <Content>{children}</Content>
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               <Footer>{footer}</Footer>
             </Panel>
           </Animated.View>
@@ -115,14 +115,9 @@ const Title = styled(Text)`
   margin: 12px ${SPACING.gutter}px;
 `;
 
-const Content = styled.View`
-  gap: ${SPACING.cardGap}px;
-  padding: 0 ${SPACING.gutter + 4}px 4px;
-`;
-
 const Footer = styled.View`
   gap: 4px;
-  padding: ${SPACING.cardGap}px ${SPACING.gutter + 4}px 0;
+  padding: ${SPACING.cardGap}px ${SPACING.sheetPadding}px 0;
 `;
 
 const styles = StyleSheet.create({

@@ -33,11 +33,12 @@ const SideBySideLayout = styled(Row)`
 
 const StackedLayout = styled.View`
   align-items: flex-end;
+  padding-right: 10px;
 `;
 
 const Bubble = styled.View`
   flex-shrink: 1;
-  margin: 8px 0;
+  margin: 14px 0 8px;
   padding: 12px 14px;
   border-radius: ${RADII.card}px;
   border-bottom-right-radius: 4px;

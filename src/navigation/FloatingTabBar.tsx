@@ -4,12 +4,14 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Routes } from '../routes';
-import { getTabBarOffset, RADII, TAB_BAR_HEIGHT } from '../theme/layout';
+import { useServices } from '../services/ServicesContext';
+import { getTabBarClearance, getTabBarOffset, RADII, TAB_BAR_HEIGHT } from '../theme/layout';
 
 const TABS = [
   { name: Routes.home, icon: Footprints },
@@ -20,34 +22,43 @@ const TABS = [
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { LinearGradient } = useServices();
   const selectedName = state.routeNames[state.index];
 
   return (
-    <Bar
-      role="tablist"
-      style={{ bottom: getTabBarOffset(insets.bottom), boxShadow: `0 6px 20px ${colors.shadow}` }}
-    >
-      {TABS.map(({ name, icon }) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'primaryText' : 'secondaryText';
-        return (
-          <Tab
-            key={name}
-            testID={`tab-${name}`}
-            role="tab"
-            aria-label={t(`tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            $isSelected={isSelected}
-          >
-            <Icon icon={icon} color={color} size={22} />
-            <Text variant="smallBold" color={color} hasLimitedScale>
-              {t(`tabs.${name}`)}
-            </Text>
-          </Tab>
-        );
-      })}
-    </Bar>
+    <>
+      <View style={[styles.fade, { height: getTabBarClearance(insets.bottom) }]}>
+        <LinearGradient
+          colors={[`${colors.background}00`, colors.background, colors.background]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <Bar
+        role="tablist"
+        style={{ bottom: getTabBarOffset(insets.bottom), boxShadow: `0 6px 20px ${colors.shadow}` }}
+      >
+        {TABS.map(({ name, icon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'primaryText' : 'secondaryText';
+          return (
+            <Tab
+              key={name}
+              testID={`tab-${name}`}
+              role="tab"
+              aria-label={t(`tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              $isSelected={isSelected}
+            >
+              <Icon icon={icon} color={color} size={22} />
+              <Text variant="smallBold" color={color} hasLimitedScale>
+                {t(`tabs.${name}`)}
+              </Text>
+            </Tab>
+          );
+        })}
+      </Bar>
+    </>
   );
 }
 
@@ -70,3 +81,7 @@ const Tab = styled(Touchable)<{ $isSelected: boolean }>`
   border-radius: ${RADII.pill}px;
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primaryTint' : 'card']};
 `;
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
+});

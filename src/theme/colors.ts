@@ -21,7 +21,7 @@ export const lightColors = {
   onWhite: '#0065BF',
   onBadge: '#2A1A05',
   playerBackground: '#0B0F18',
-  playerControl: '#0B0F18CC',
+  playerControl: '#272F41',
 };
 
 export type Colors = typeof lightColors;

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const SPACING = { gutter: 16, cardGap: 12, cardPadding: 16 };
+export const SPACING = { gutter: 16, cardGap: 12, cardPadding: 16, sheetPadding: 20 };
 export const RADII = { icon: 12, control: 16, card: 20, sheet: 28, pill: 999 };
 export const BUTTON_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;

@@ -18,11 +18,11 @@ import { formatNumber } from '../../i18n/format';
 const FULL_WIDTH = '100%';
 
 const FIGURES = [
-  { field: 'metDayCount', icon: CalendarCheck, color: 'met', minWidth: '28%' },
-  { field: 'missedDayCount', icon: CalendarX, color: 'debt', minWidth: '28%' },
-  { field: 'noDataDayCount', icon: CircleDashed, color: 'secondaryText', minWidth: '28%' },
-  { field: 'addedSteps', icon: Package, color: 'debt', minWidth: '45%' },
-  { field: 'walkbackSteps', icon: Footprints, color: 'met', minWidth: '45%' },
+  { field: 'metDayCount', icon: CalendarCheck, color: 'met', flexBasis: '28%' },
+  { field: 'missedDayCount', icon: CalendarX, color: 'debt', flexBasis: '28%' },
+  { field: 'noDataDayCount', icon: CircleDashed, color: 'secondaryText', flexBasis: '28%' },
+  { field: 'addedSteps', icon: Package, color: 'debt', flexBasis: '45%' },
+  { field: 'walkbackSteps', icon: Footprints, color: 'met', flexBasis: '45%' },
 ] as const;
 
 export function AbsenceFigures({ summary }: { summary: AbsenceSummary }): ReactElement {
@@ -31,7 +31,7 @@ export function AbsenceFigures({ summary }: { summary: AbsenceSummary }): ReactE
 
   return (
     <Grid>
-      {FIGURES.map(({ field, icon, color, minWidth }) => {
+      {FIGURES.map(({ field, icon, color, flexBasis }) => {
         const label = t(`absence.${field}`);
         const value = formatNumber(summary[field]);
         return (
@@ -39,7 +39,7 @@ export function AbsenceFigures({ summary }: { summary: AbsenceSummary }): ReactE
             key={field}
             accessible
             aria-label={t('common.labelledValue', { label, value })}
-            style={{ minWidth: hasLargeText ? FULL_WIDTH : minWidth }}
+            style={{ flexBasis: hasLargeText ? FULL_WIDTH : flexBasis }}
           >
             <Row $gap={6}>
               <Icon icon={icon} color={color} />
@@ -61,7 +61,7 @@ const Grid = styled.View`
 `;
 
 const Figure = styled(InsetPanel)`
-  flex: 1;
+  flex-grow: 1;
   align-items: center;
   padding: 12px 4px;
 `;

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Mascot } from '../../components/mascot/Mascot';
 import { Medal } from '../../components/Medal';
 import { Text } from '../../components/Text';
+import { useLayoutClass } from '../../components/useLayoutClass';
 import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { getDebtLevel } from '../../domain/mascot';
 import type { RootScreenProps } from '../../routes';
@@ -25,6 +26,7 @@ export function CelebrationScreen({ route }: RootScreenProps<'celebration'>): Re
   const { LinearGradient, triggerHaptic } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { isNarrow } = useLayoutClass();
   const leaveScreen = useLeaveScreen();
   const { parcelCount } = getDebtLevel(useStepStore(selectBalance));
   const medalScale = useSharedValue(0);
@@ -52,7 +54,12 @@ export function CelebrationScreen({ route }: RootScreenProps<'celebration'>): Re
           isAnimated
           hopCount={1}
         />
-        <Text role="heading" variant="largeTitle" color="white" align="center">
+        <Text
+          role="heading"
+          variant={isNarrow ? 'title' : 'largeTitle'}
+          color="white"
+          align="center"
+        >
           {t('streak.celebrationTitle', { count: milestone.dayCount })}
         </Text>
         <Text variant="subheading" color="white" align="center">

@@ -43,7 +43,7 @@ export function FeedbackFields({
 }): ReactElement {
   const { t } = useTranslation();
   const { appVersion } = useServices();
-  const { isNarrow } = useLayoutClass();
+  const { isNarrow, hasLargeText } = useLayoutClass();
   const { field: category } = useController({ control, name: 'category' });
   const { field: message, fieldState } = useController({ control, name: 'message' });
   const { field: versionOption } = useController({ control, name: 'shouldIncludeVersion' });
@@ -91,7 +91,7 @@ export function FeedbackFields({
         inputRef={message.ref}
         value={message.value}
         onChangeText={message.onChange}
-        $height={isNarrow ? 112 : 156}
+        $height={isNarrow && !hasLargeText ? 112 : 160}
       />
     </>
   );

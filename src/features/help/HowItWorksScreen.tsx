@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Card, TintedPanel } from '../../components/Card';
-import { FillColumn } from '../../components/Flex';
+import { Column } from '../../components/Flex';
 import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
 import { Mascot } from '../../components/mascot/Mascot';
@@ -83,6 +83,6 @@ const IllustrationFrame = styled(TintedPanel)`
   padding: 0;
 `;
 
-const RuleText = styled(FillColumn)<{ $isBelowIllustration: boolean }>`
-  min-width: ${({ $isBelowIllustration }) => ($isBelowIllustration ? '100%' : '0')};
+const RuleText = styled(Column)<{ $isBelowIllustration: boolean }>`
+  flex: 1 1 ${({ $isBelowIllustration }) => ($isBelowIllustration ? '100%' : '40%')};
 `;

@@ -28,7 +28,7 @@ export function ChartBar({ record, index, geometry, metFill }: ChartBarProps): R
   const status = getDayStatus(record);
   const centerX = (index + 0.5) * columnWidth;
   const isCheckInside = barWidth >= MIN_WIDTH_FOR_INNER_CHECK;
-  const checkUnit = Math.max(2, Math.min(3.2, barWidth / 6));
+  const checkUnit = Math.max(1.7, Math.min(3.2, barWidth / 6));
 
   // A day without data is an empty outline as tall as its quota.
   const targetY = getY(status === 'noData' ? record.quota : record.steps);

@@ -9,6 +9,7 @@ import { Column, Row, WrappingRow } from '../../components/Flex';
 import { Hint } from '../../components/Hint';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { useLayoutClass } from '../../components/useLayoutClass';
 import { getDayStatus } from '../../domain/dayRecords';
 import { getQuotaProgress } from '../../domain/estimates';
 import type { DayRecord } from '../../domain/model';
@@ -46,6 +47,7 @@ function describeDebtEffect(t: TFunction, { record, isToday }: DayDetailsProps):
 
 export function DayDetails(props: DayDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayoutClass();
   const { record } = props;
 
   return (
@@ -57,7 +59,7 @@ export function DayDetails(props: DayDetailsProps): ReactElement {
         ) : (
           <StepCount $gap={5}>
             <Text variant="heading">{formatNumber(record.steps)}</Text>
-            <Hint variant="captionBold">{t('common.stepsUnit')}</Hint>
+            {!isNarrow && <Hint variant="captionBold">{t('common.stepsUnit')}</Hint>}
           </StepCount>
         )}
         <StatusPill {...describeDebtEffect(t, props)} />

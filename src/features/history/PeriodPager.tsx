@@ -7,6 +7,7 @@ import { InsetPanel } from '../../components/Card';
 import { CenteredColumn, WrappingRow } from '../../components/Flex';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
+import { useLayoutClass } from '../../components/useLayoutClass';
 import { summarizePeriod } from '../../domain/statistics';
 import { formatDate, formatNumber } from '../../i18n/format';
 import type { Period } from './useHistory';
@@ -28,9 +29,10 @@ function PeriodFigure({ label, steps }: { label: string; steps?: number }): Reac
 /** The period's average and best day, between the buttons that change the period. */
 export function PeriodPager({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayoutClass();
   const summary = summarizePeriod(period.days);
   const bestDayLabel =
-    summary === null
+    summary === null || isNarrow
       ? t('history.bestDay')
       : t('history.bestDayOn', { date: formatDate(summary.bestDay.date, 'short') });
 
@@ -59,7 +61,7 @@ export function PeriodPager({ period }: { period: Period }): ReactElement {
 const Container = styled(InsetPanel)`
   flex-direction: row;
   align-items: center;
-  margin: 0 -8px;
+  margin: 0 -4px;
   padding: 4px;
   border-radius: 26px;
 `;

@@ -26,9 +26,15 @@ interface StatisticProps extends TextProps {
 }
 
 function Statistic({ icon, label, accessory, ...valueProps }: StatisticProps): ReactElement {
+  const { isNarrow } = useLayoutClass();
   return (
     <StatisticCard $gap={2}>
-      <IconLabel icon={icon} label={label} color="secondaryText" variant="caption" />
+      <IconLabel
+        icon={icon}
+        label={label}
+        color="secondaryText"
+        variant={isNarrow ? 'small' : 'caption'}
+      />
       <WrappingRow>
         <Text variant="heading" {...valueProps} />
         {accessory}
@@ -95,5 +101,5 @@ const Grid = styled.View`
 const StatisticCard = styled(Card)`
   flex-grow: 1;
   justify-content: space-between;
-  padding: 11px 8px 11px 14px;
+  padding: 11px 4px 11px 12px;
 `;

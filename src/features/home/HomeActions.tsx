@@ -42,7 +42,7 @@ function ResetButton({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
-/** The rows below today's card. Badge progress fills the row when no button needs it. */
+/** The rows below today's card. Badge progress fills the row when nothing else needs it. */
 export function HomeActions({
   stepData,
   notice,
@@ -53,21 +53,25 @@ export function HomeActions({
   const isManualMode = useSettingsStore(state => state.settings.stepSource === 'manual');
   const canEnterSteps = isManualMode && isTodayTracked(stepData);
   const hasDebt = stepData.history.debtLedger.balance > 0;
+  const hasButtons = canEnterSteps || hasDebt;
 
+  if (notice === null && !hasButtons) {
+    return (
+      <BadgeCard>
+        <NextBadgeProgress streakLength={getCurrentStreak(stepData).current} />
+      </BadgeCard>
+    );
+  }
   return (
     <>
       {notice && <Notice {...notice} />}
-      {canEnterSteps || hasDebt ? (
+      {hasButtons && (
         <WrappingRow $gap={10}>
           {canEnterSteps && (
             <RowButton label={t('common.enterSteps')} icon={Pencil} onPress={onEnterSteps} />
           )}
           {hasDebt && <ResetButton onPress={onReset} />}
         </WrappingRow>
-      ) : (
-        <BadgeCard>
-          <NextBadgeProgress streakLength={getCurrentStreak(stepData).current} />
-        </BadgeCard>
       )}
     </>
   );

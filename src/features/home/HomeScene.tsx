@@ -33,7 +33,7 @@ interface HomeSceneProps {
 export function HomeScene(props: HomeSceneProps): ReactElement {
   const { stepData, timeOfDay, isAnimated, isCompact, onOpenLedger } = props;
   const { t } = useTranslation();
-  const { hasLargeText } = useLayoutClass();
+  const { isNarrow, hasLargeText } = useLayoutClass();
   const { balance } = stepData.history.debtLedger;
   const balanceText = formatNumber(balance);
 
@@ -66,17 +66,20 @@ export function HomeScene(props: HomeSceneProps): ReactElement {
         </Touchable>
         <PendingPill stepData={stepData} />
       </Summary>
-      <MascotSpeech stepData={stepData} isAnimated={isAnimated} isCompact={isCompact} />
+      <MascotSpeech stepData={stepData} isAnimated={isAnimated} isCompact={isCompact || isNarrow} />
     </Scene>
   );
 }
 
+/** Lies above the mascot, whose tallest stack of parcels can reach the pill. */
 const Summary = styled.View`
+  z-index: 1;
   align-items: flex-start;
 `;
 
 const DateRow = styled(WrappingRow)`
   min-height: 32px;
   align-self: stretch;
-  margin-bottom: 12px;
+  align-content: center;
+  margin-bottom: 10px;
 `;

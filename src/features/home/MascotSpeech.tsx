@@ -10,6 +10,7 @@ import type { StepData } from '../../domain/model';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useUiStore } from '../../store/StoresContext';
 
+const COMPACT_MASCOT_WIDTH = 134;
 const MAX_MASCOT_WIDTH = 240;
 
 interface MascotSpeechProps {
@@ -49,7 +50,7 @@ export function MascotSpeech({ stepData, isAnimated, isCompact }: MascotSpeechPr
         <Mascot
           stage={stage}
           parcelCount={getDebtLevel(stepData.history.debtLedger.balance).parcelCount}
-          width={Math.min(MAX_MASCOT_WIDTH, width * (isCompact ? 0.38 : 0.51))}
+          width={isCompact ? COMPACT_MASCOT_WIDTH : Math.min(MAX_MASCOT_WIDTH, width * 0.52)}
           isAnimated={isAnimated}
           hopCount={hopCount}
         />
@@ -58,6 +59,7 @@ export function MascotSpeech({ stepData, isAnimated, isCompact }: MascotSpeechPr
   );
 }
 
+/** The negative margins remove empty edges of the art. */
 const Container = styled(Touchable)`
-  margin-right: -10px;
+  margin: -6px -10px 0 0;
 `;

@@ -1,9 +1,11 @@
+import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { BADGE_SHAPES } from '../../components/badgeShapes';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getReachedMilestone } from '../../domain/streak';
 import { useServices } from '../../services/ServicesContext';
@@ -34,16 +36,18 @@ export function StreakBadge({ streakLength }: { streakLength: number }): ReactEl
         end={{ x: 1, y: 0.5 }}
         style={styles.content}
       >
-        <Svg width={18} height={18} viewBox="-4 -4 108 108">
-          <Path
-            d={BADGE_SHAPES[tier]}
-            fill={colors.white}
-            fillOpacity={0.55}
-            stroke={colors.onBadge}
-            strokeWidth={11}
-            strokeLinejoin="round"
-          />
-        </Svg>
+        <Emblem>
+          <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+            <Path
+              d={BADGE_SHAPES[tier]}
+              fill={colors.white}
+              stroke={colors.white}
+              strokeWidth={6}
+              strokeLinejoin="round"
+            />
+          </Svg>
+          <Icon icon={Flame} color="onBadge" size={14} />
+        </Emblem>
         <Text testID="streak-badge" variant="captionBold" color="onBadge">
           {t('streak.badge', { count: streakLength })}
         </Text>
@@ -58,13 +62,20 @@ const Pill = styled.View`
   border-radius: ${RADII.control}px;
 `;
 
+const Emblem = styled.View`
+  width: 26px;
+  height: 26px;
+  align-items: center;
+  justify-content: center;
+`;
+
 const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingVertical: 6,
-    paddingLeft: 9,
+    paddingVertical: 3,
+    paddingLeft: 5,
     paddingRight: 12,
   },
 });

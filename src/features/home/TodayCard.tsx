@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Card, Separator } from '../../components/Card';
-import { FillColumn, Row } from '../../components/Flex';
+import { Column, FillColumn, Row } from '../../components/Flex';
 import { Hint } from '../../components/Hint';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
@@ -86,6 +86,6 @@ const Overview = styled(Row)`
   justify-content: center;
 `;
 
-const Metrics = styled(FillColumn)<{ $isBelowRing: boolean }>`
-  min-width: ${({ $isBelowRing }) => ($isBelowRing ? '100%' : '96px')};
+const Metrics = styled(Column)<{ $isBelowRing: boolean }>`
+  flex: 1 1 ${({ $isBelowRing }) => ($isBelowRing ? '100%' : '96px')};
 `;

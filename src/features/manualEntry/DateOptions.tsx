@@ -32,6 +32,7 @@ function DateOption({
   onSelect,
 }: DateOptionProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayoutClass();
   const date = formatDate(record.date, 'long');
   const unselectedColors = isEditable ? EDITABLE_COLORS : CLOSED_COLORS;
   const { foreground, background } = isSelected ? SELECTED_COLORS : unselectedColors;
@@ -47,7 +48,7 @@ function DateOption({
       $background={background}
     >
       <Text variant="small" color={foreground} hasLimitedScale>
-        {isToday ? t('common.today') : formatDate(record.date, 'weekday')}
+        {isToday && !hasLargeText ? t('common.today') : formatDate(record.date, 'weekday')}
       </Text>
       <Row $gap={1}>
         {!isEditable && <Icon icon={Lock} color={foreground} size={11} />}
@@ -70,12 +71,7 @@ export function DateOptions({ options, selectedDate, onSelect }: DateOptionsProp
   const { t } = useTranslation();
   const { isNarrow } = useLayoutClass();
   return (
-    <Container
-      role="radiogroup"
-      aria-label={t('manualEntry.dates')}
-      $gap={isNarrow ? 0 : 3}
-      $isNarrow={isNarrow}
-    >
+    <Container role="radiogroup" aria-label={t('manualEntry.dates')} $isNarrow={isNarrow}>
       {options.map((option, index) => (
         <DateOption
           key={option.record.date}
@@ -100,7 +96,8 @@ const Tile = styled(Touchable)<{ $background: ColorName }>`
   min-width: ${MIN_TOUCH_SIZE}px;
   max-width: 88px;
   align-items: center;
-  padding: 8px 0;
+  padding: 7px 0;
+  border: 2px solid ${({ theme }) => theme.colors.card};
   border-radius: ${RADII.control}px;
   background-color: ${({ theme, $background }) => theme.colors[$background]};
 `;

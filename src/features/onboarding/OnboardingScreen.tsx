@@ -21,19 +21,20 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { isNarrow, hasLargeText } = useLayoutClass();
   const { form, isWaitingForPermissions, submitProfile } = useOnboarding();
+  const hasSkyArt = !isNarrow && !hasLargeText;
 
   return (
     <SceneScreen>
       <FormScrollView bottomOffset={KEYBOARD_CLEARANCE}>
-        <Scene hasSkyArt={!hasLargeText}>
-          <Introduction $isFullWidth={hasLargeText}>
-            <Text role="heading" variant="largeTitle">
+        <Scene hasSkyArt={hasSkyArt}>
+          <Introduction $isFullWidth={!hasSkyArt}>
+            <Text role="heading" variant={isNarrow ? 'title' : 'largeTitle'}>
               {t('common.appName')}
             </Text>
             <Text variant={isNarrow ? 'bodyBold' : 'subheading'}>{t('onboarding.tagline')}</Text>
           </Introduction>
           <MascotSlot>
-            <Mascot stage="nudge" parcelCount={1} width={isNarrow ? 160 : 212} isAnimated />
+            <Mascot stage="nudge" parcelCount={1} width={isNarrow ? 116 : 212} isAnimated />
           </MascotSlot>
         </Scene>
         <SceneFooter>
@@ -58,11 +59,11 @@ export function OnboardingScreen(): ReactElement {
 }
 
 const Introduction = styled.View<{ $isFullWidth: boolean }>`
-  margin: 8px ${({ $isFullWidth }) => ($isFullWidth ? 0 : 104)}px 0 0;
+  margin: 4px ${({ $isFullWidth }) => ($isFullWidth ? 0 : 112)}px 0 0;
 `;
 
 /** The negative margin removes the part of the art that only a taller stack of parcels uses. */
 const MascotSlot = styled.View`
   align-self: center;
-  margin-top: -36px;
+  margin-top: -26px;
 `;

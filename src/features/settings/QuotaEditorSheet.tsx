@@ -12,6 +12,7 @@ import { Hint } from '../../components/Hint';
 import { IconLabel } from '../../components/IconLabel';
 import { QuotaField } from '../../components/QuotaField';
 import { RoundButton } from '../../components/RoundButton';
+import { useLayoutClass } from '../../components/useLayoutClass';
 import { estimateCalories, estimateWalkingMinutes } from '../../domain/estimates';
 import { MAX_QUOTA, MIN_QUOTA, QUOTA_INCREMENT, quotaTextSchema } from '../../domain/numberSchemas';
 import { useActions, useSettingsStore } from '../../store/StoresContext';
@@ -20,6 +21,7 @@ const formSchema = z.object({ dailyQuota: quotaTextSchema });
 
 export function QuotaEditorSheet(): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayoutClass();
   const { saveQuota } = useActions();
   const { dailyQuota, weightKg } = useSettingsStore(state => state.settings);
   const form = useForm({
@@ -41,7 +43,7 @@ export function QuotaEditorSheet(): ReactElement {
       form={form}
       onSave={values => saveQuota(values.dailyQuota)}
     >
-      <QuotaField>
+      <QuotaField unit={isNarrow ? '' : t('common.stepsUnit')}>
         <RoundButton
           icon={Minus}
           label={t('settings.decreaseQuota')}

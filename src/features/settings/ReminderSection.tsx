@@ -7,7 +7,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { LinkRow, ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { formatTime } from '../../i18n/format';
@@ -24,8 +24,9 @@ export function ReminderSection(): ReactElement {
     useReminderSettings();
 
   const reminderSwitch = (
-    <CenteredSwitch
-      aria-label={t('settings.remindMe')}
+    <Switch
+      // Unlike View, Switch does not translate `aria-label`.
+      accessibilityLabel={t('settings.remindMe')}
       value={isOn}
       onValueChange={setReminderEnabled}
       trackColor={{ false: colors.unmetBar, true: colors.primary }}
@@ -63,7 +64,3 @@ export function ReminderSection(): ReactElement {
     </ListSection>
   );
 }
-
-const CenteredSwitch = styled(Switch)`
-  align-self: center;
-`;

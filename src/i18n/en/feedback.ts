@@ -5,7 +5,7 @@ export const feedback = {
   categories: { opinion: 'Opinion', bug: 'Bug' },
   message: 'Your message',
   placeholder: {
-    opinion: 'What do you like, or what would make Trundle better?',
+    opinion: 'What would make Trundle better?',
     bug: 'What happened, and what did you expect?',
   },
   counter: '{{length, number}} / {{maxLength, number}}',
@@ -23,8 +23,8 @@ export const feedback = {
   status: {
     sending: 'Sending…',
     pending: "Waiting. We'll send it when you're online.",
-    sent: 'Sent. Written {{date}}.',
-    failed: "Couldn't be sent. Tap to edit and send again.",
+    sent: 'Sent · {{date}}',
+    failed: 'Not sent. Tap to edit and try again.',
   },
   discardTitle: 'Discard your message?',
   discardMessage: "You haven't sent it yet. If you leave now, what you typed is lost.",

@@ -6,7 +6,7 @@ export const history = {
   emptyMessage: 'Tuck has laced up already.',
   axisThousands: '{{thousands, number}}k',
   waitingForSensor: 'Not counted yet',
-  noDataHint: 'Your phone has no steps for this day, so it counts as 0.',
+  noDataHint: 'No steps were recorded, so the day counts as 0.',
   dailyAverage: 'Daily average',
   bestDay: 'Best day',
   bestDayOn: 'Best day, {{date}}',

@@ -48,8 +48,8 @@ export const streak = {
 export const manualEntry = {
   dates: 'Day',
   stepsLabel: 'Steps on {{date}}',
-  countedDate: '{{date}}, already counted by your phone',
-  countedDays: 'Your phone already counted the days with a lock.',
+  countedDate: '{{date}}, counted by your phone',
+  countedDays: 'Your phone counts the days with a lock.',
   replacesCount: 'This replaces the {{steps, number}} saved for that day.',
   preview: {
     todayWalkback: 'Meets your quota and wins back {{steps, number}} tonight',
@@ -65,7 +65,7 @@ export const adReset = {
   watch: 'Watch',
   decline: "I'll walk them off",
   timeLeft: '{{seconds}} s left',
-  playerHint: 'Watch to the end to clear your reverse steps',
+  playerHint: 'Watch to the end to reset to 0',
   mute: 'Mute',
   unmute: 'Unmute',
   closeVideo: 'Close video',

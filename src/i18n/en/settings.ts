@@ -11,7 +11,8 @@ export const settings = {
     undetermined: 'Not allowed',
     unavailable: 'No sensor',
   },
-  motionDeniedHint: 'Until you allow it, you enter your steps on Home.',
+  motionDeniedHint:
+    "Allow it under Trundle's app permissions. Until then, you enter your steps on Home.",
   noSensorHint: "This phone can't count steps, so you enter them on Home.",
   openSystemSettings: 'Open system settings',
   allowMotion: 'Allow motion access',

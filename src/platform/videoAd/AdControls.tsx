@@ -14,6 +14,8 @@ import { useBackButton } from '../../components/useBackButton';
 import type { ColorPair } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/layout';
 
+export const CONTROL_BAR_HEIGHT = 60;
+
 const CONTROL_COLORS: ColorPair = { foreground: 'white', background: 'playerControl' };
 
 interface AdControlsProps {
@@ -72,7 +74,7 @@ export function AdControls({
 const Container = styled.View`
   flex: 1;
   justify-content: space-between;
-  padding: 8px ${SPACING.gutter}px;
+  padding: 8px ${SPACING.gutter}px 24px;
 `;
 
 const CaptionPill = styled.View`
