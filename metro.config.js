@@ -1,25 +1,22 @@
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { assertReleaseEnvironment } = require('./scripts/release/releaseEnvironment');
 
-const defaultConfig = getDefaultConfig(__dirname);
-
-module.exports = mergeConfig(defaultConfig, {
-  // babel.config.js inlines both variables, so their values are part of the transform cache key.
-  cacheVersion: JSON.stringify([process.env.FEEDBACK_URL, process.env.AD_VIDEO_URL]),
-  resolver: {
-    // The app imports react-hook-form and @hookform/resolvers requires it. By default, Metro
-    // would bundle both its ES module build and its CommonJS build.
-    resolveRequest: (context, moduleName, platform) =>
-      context.resolveRequest(
-        moduleName === 'react-hook-form' ? { ...context, isESMImport: false } : context,
-        moduleName,
-        platform,
-      ),
-  },
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The default transform cache key covers neither babel.config.js nor the variables it inlines.
+  cacheVersion: JSON.stringify([
+    readFileSync(require.resolve('./babel.config.js'), 'utf8'),
+    process.env.FEEDBACK_URL,
+    process.env.AD_VIDEO_URL,
+  ]),
+  // Without `module`, @hookform/resolvers/zod resolves to CommonJS, which bundles the CommonJS
+  // build of react-hook-form beside the ES module build that the app imports.
+  resolver: { resolverMainFields: ['react-native', 'browser', 'module', 'main'] },
   transformer: {
-    async getTransformOptions(entryPoints, options, getDependenciesOf) {
+    async getTransformOptions(_entryPoints, options) {
       assertReleaseEnvironment(options, process.env);
-      return defaultConfig.transformer.getTransformOptions(entryPoints, options, getDependenciesOf);
+      // Metro's import transform drops imports that only `__DEV__` or the other platform uses.
+      return { transform: { experimentalImportSupport: true, inlineRequires: true } };
     },
   },
 });
