@@ -1,5 +1,7 @@
-import { TODAY } from '../../test/createTestServices';
+import { TODAY, YESTERDAY } from '../../test/createTestServices';
 import { buildStepData } from '../../test/seedStorage';
+import { createEmptyDay } from './dayRecords';
+import { updateStepData } from './stepData';
 
 function buildHistory(pastDays, resetDates = []) {
   return buildStepData({ today: TODAY, pastDays, resetDates }).history;
@@ -53,4 +55,13 @@ test.each([
   ['2027-03-12', 2000],
 ])('on 03-10 a reset dated %s leaves %i', (resetDate, expected) => {
   expect(buildHistory([4000], [resetDate]).debtLedger.balance).toBe(expected);
+});
+
+test('reuses the record of a day that a change does not affect', () => {
+  const stepData = buildStepData({ today: TODAY, pastDays: [4000, 5000] });
+  const change = { days: [createEmptyDay(YESTERDAY, 6000)], updatedAt: `${TODAY}T11:00:00.000Z` };
+
+  const { history } = updateStepData(stepData, change);
+
+  expect(history.dayRecords[0]).toBe(stepData.history.dayRecords[0]);
 });

@@ -25,7 +25,20 @@ export function calculateWalkback(balance: number, day: Pick<DayInput, 'steps' |
   return Math.min(balance, Math.max(0, day.steps - day.quota));
 }
 
-function replayDay(day: DayInput, finalized: boolean, balance: number): DayRecord {
+/** Returns `day` itself if it is an up-to-date record, so that memoized views of it do not render. */
+function replayDay(day: DayInput | DayRecord, finalized: boolean, balance: number): DayRecord {
+  const met = day.steps >= day.quota;
+  const shortfall = finalized && !met ? day.quota - day.steps : 0;
+  const surplusApplied = finalized && met ? calculateWalkback(balance, day) : 0;
+  const isUpToDate =
+    'finalized' in day &&
+    day.finalized === finalized &&
+    day.met === met &&
+    day.shortfall === shortfall &&
+    day.surplusApplied === surplusApplied;
+  if (isUpToDate) {
+    return day;
+  }
   return {
     date: day.date,
     steps: day.steps,
@@ -33,9 +46,9 @@ function replayDay(day: DayInput, finalized: boolean, balance: number): DayRecor
     source: day.source,
     hasSensorRecord: day.hasSensorRecord,
     utcOffsetMinutes: day.utcOffsetMinutes,
-    met: day.steps >= day.quota,
-    shortfall: finalized ? Math.max(0, day.quota - day.steps) : 0,
-    surplusApplied: finalized ? calculateWalkback(balance, day) : 0,
+    met,
+    shortfall,
+    surplusApplied,
     finalized,
   };
 }
