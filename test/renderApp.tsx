@@ -5,8 +5,8 @@ import { createStores } from '../src/store/createStores';
 import { createTestServices, TODAY } from './createTestServices';
 import { seedStorage } from './seedStorage';
 
-/** Long enough for a sheet to close, and shorter than the fake ad's load and the sensor poll. */
-const TRANSITION_MS = 250;
+/** Long enough for a sheet to open or close, and shorter than the fake ad's load and the sensor poll. */
+const TRANSITION_MS = 500;
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -51,8 +51,9 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function openTab(name) {
-  return pressControl('tab', name);
+export async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await advanceTime(0);
 }
 
 export async function fillField(label, text) {

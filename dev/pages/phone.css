@@ -161,3 +161,8 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
   color: var(--text);
   font-family: Nunito-ExtraBold;
 }
+
+/* On a phone, the native stack keeps the focus out of a covered screen. */
+#app [aria-hidden='true'] {
+  interactivity: inert;
+}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -26,7 +26,7 @@ interface SheetProps {
 }
 
 export function Sheet({ controller, title, footer, children }: SheetProps): ReactElement {
-  const { openProgress, closeSheet } = controller;
+  const { openProgress, isInteractive, closeSheet } = controller;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -56,7 +56,12 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
   }));
 
   return (
-    <Overlay role="dialog" aria-modal onAccessibilityEscape={closeSheet}>
+    <View
+      style={[styles.overlay, !isInteractive && styles.blockingTouches]}
+      role="dialog"
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeSheet}
+    >
       <StatusBar barStyle="light-content" />
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
@@ -85,14 +90,9 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
-    </Overlay>
+    </View>
   );
 }
-
-const Overlay = styled.View`
-  flex: 1;
-  overflow: hidden;
-`;
 
 const Panel = styled.View`
   flex-shrink: 1;
@@ -121,6 +121,8 @@ const Footer = styled.View`
 `;
 
 const styles = StyleSheet.create({
+  overlay: { flex: 1, overflow: 'hidden' },
+  blockingTouches: { pointerEvents: 'box-only' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 });
