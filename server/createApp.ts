@@ -16,10 +16,12 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: config.trustedProxies,
+    trustProxy: config.trustedProxies.length > 0 ? config.trustedProxies : false,
     logger: { serializers: { err: serializeError } },
     // Fastify's request logs contain the client address and the URL.
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no child logger with a request id.
+    childLoggerFactory: logger => logger,
   });
 
   const pool = createPool(config.databaseUrl);
@@ -27,7 +29,16 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   app.addHook('onClose', () => pool.end());
 
   app.setErrorHandler(handleError);
-  await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
+  await app.register(rateLimit, {
+    max: config.rateLimitPerMinute,
+    timeWindow: 60_000,
+    // The app does not read these headers.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 
   app.post('/feedback', async request => {
     await insertFeedback(pool, feedbackSchema.parse(request.body));

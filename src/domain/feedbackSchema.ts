@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const MIN_MESSAGE_LENGTH = 10;
+const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const FEEDBACK_CATEGORIES = ['opinion', 'bug'] as const;
 
@@ -19,7 +19,9 @@ function isStorableText(text: string): boolean {
 
 /** Returns the number of code points in `message` after trimming. */
 export function measureMessage(message: string): number {
-  return Array.from(message.trim()).length;
+  const text = message.trim();
+  const surrogatePairCount = text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0;
+  return text.length - surrogatePairCount;
 }
 
 export function findMessageError(message: string): MessageError | null {
@@ -43,14 +45,16 @@ const messageSchema = z
     }
   });
 
+/** Built once, because zod's `datetime` check builds this expression for each value. */
+const TIMESTAMP_PATTERN = z.datetimeRegex({ offset: true });
+
 /** The body of `POST /feedback`. `appVersion` is empty when the user leaves it out. */
 export const feedbackSchema = z.strictObject({
   id: z.string().min(1).max(128).refine(isStorableText, ERROR_DESCRIPTIONS.unsupportedCharacter),
   category: z.enum(FEEDBACK_CATEGORIES),
   message: messageSchema,
   appVersion: z.string().max(64).refine(isStorableText, ERROR_DESCRIPTIONS.unsupportedCharacter),
-  createdAt: z.string().datetime({ offset: true }),
+  createdAt: z.string().regex(TIMESTAMP_PATTERN, 'must be an ISO 8601 time with Z or an offset'),
 });
 
 export type Feedback = z.infer<typeof feedbackSchema>;
-export type FeedbackCategory = Feedback['category'];
