@@ -7,7 +7,7 @@ import { type ActionContext, isDataReady } from './ActionContext';
 import { callSensor, readSensor } from './readSensor';
 import { syncReminder } from './reminderActions';
 
-/** The system can refuse a background task what it grants the open app, so only the latter demotes. */
+/** The system can deny only the background task, so a background denial keeps `stepSource`. */
 async function syncStepSource(context: ActionContext, appState: AppState): Promise<void> {
   const motionStatus = await callSensor(context.services.stepSource.getPermissionStatus());
   if (motionStatus === 'failed' || (motionStatus !== 'granted' && appState === 'background')) {

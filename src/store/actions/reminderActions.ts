@@ -25,7 +25,7 @@ async function scheduleReminder(context: ActionContext): Promise<void> {
   }
 }
 
-/** Reports the failure of `request` itself, because it must not fail the action that led here. */
+/** Reports the failure of `request` itself, because it must not fail the calling action. */
 async function callNotifier(context: ActionContext, request: Promise<void>): Promise<void> {
   try {
     await pTimeout(request, { milliseconds: NOTIFIER_TIMEOUT_MS });

@@ -90,6 +90,15 @@ describe('absence summary', () => {
     expect((await relaunchApp(app)).getAbsence()).toBeNull();
   });
 
+  test('is withdrawn when a clock that was set ahead is corrected', async () => {
+    const app = await launchApp();
+    await app.openOnDate('2027-04-10');
+
+    await app.openOnDate(TODAY);
+
+    expect(app.getAbsence()).toBeNull();
+  });
+
   test('waits for a failed read', async () => {
     const app = await launchApp();
     app.stepSource.setSteps({ '2027-03-14': 'error' });

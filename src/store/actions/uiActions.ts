@@ -23,12 +23,13 @@ function recordForegroundDate({ stepStore, uiStore, sessionStore }: ActionContex
   }
   saveUiState({ lastForegroundDate: today });
   const unseenAbsence = summarizeAbsence(stepData, lastForegroundDate);
-  if (unseenAbsence !== null) {
+  // A date that moved back invalidates a summary that is still unseen.
+  if (unseenAbsence !== null || today < lastForegroundDate) {
     sessionStore.setState({ unseenAbsence });
   }
 }
 
-/** Brings the mascot's line and the last foreground date in line with the step data. */
+/** Updates `mascotLine` and `lastForegroundDate` after the step data has changed. */
 export function syncUiState(context: ActionContext): void {
   if (!isDataReady(context)) {
     return;

@@ -29,7 +29,7 @@ describe('format version 1', () => {
     expect(Object.keys(fixture)).toEqual(Object.keys(STORAGE_SCHEMAS));
   });
 
-  test('opens whole', async () => {
+  test('loads every value of the fixture', async () => {
     const app = createAppWithValues(fixture);
 
     await app.actions.runBackgroundRefresh();
