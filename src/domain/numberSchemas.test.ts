@@ -91,3 +91,7 @@ describe('steps', () => {
     expect(getFirstError(stepsTextSchema, text)).toBe(expected);
   });
 });
+
+test('rejects negative zero as a step count', () => {
+  expect(stepsTextSchema.safeParse('-0').success).toBe(false);
+});

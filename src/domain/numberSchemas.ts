@@ -33,7 +33,8 @@ const ASCII_PUNCTUATION: Record<string, string> = {
 
 /** Matches Western grouping (100,000) and Indian grouping (1,00,000). */
 const GROUPED_INTEGER_PATTERN = /^-?[1-9]\d{0,2}([,.' ])(\d{2,3}\1)*\d{3}$/;
-const INTEGER_PATTERN = /^-?\d+$/;
+/** A negative number matches, so that it gets the range error. Negative zero does not. */
+const INTEGER_PATTERN = /^(\d+|-0*[1-9]\d*)$/;
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 
 function toAsciiCharacter(character: string): string {
