@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
+import { formatNumber } from './format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,5 +17,7 @@ export function createI18n(): i18n {
     // React Native renders strings as text, so HTML escaping would show entities.
     interpolation: { escapeValue: false },
   });
+  // The built-in number format creates and retains one Intl.NumberFormat per distinct value.
+  instance.services.formatter?.add('number', formatNumber);
   return instance;
 }

@@ -72,7 +72,7 @@ export function StatisticsGrid({ statistics, onOpenLedger }: StatisticsGridProps
         <Statistic icon={Target} label={t('history.achievementRate')} testID="achievement-rate">
           {achievementRate === null
             ? t('common.noValue')
-            : t('history.rate', { rate: achievementRate })}
+            : t('history.rate', { rate: achievementRate.toFixed(1) })}
         </Statistic>
       </View>
       <Touchable

@@ -13,7 +13,7 @@ export const history = {
   totalSteps: 'Total steps',
   longestStreak: 'Longest streak',
   achievementRate: 'Achievement rate',
-  rate: '{{rate, number(minimumFractionDigits: 1)}}%',
+  rate: '{{rate}}%',
 };
 
 export const ledger = {
