@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createOnboardedServices,
@@ -166,6 +166,16 @@ describe('leaving', () => {
     await pressButton('Keep writing');
 
     expect(screen.getByLabelText(MESSAGE_FIELD)).toHaveDisplayValue(MESSAGE);
+  });
+
+  test('by a reminder tap opens Home once the text is discarded', async () => {
+    const { notifier } = await writeMessage(MESSAGE);
+    act(() => notifier.pressReminder());
+    await advanceTime(500);
+
+    await pressButton('Discard');
+
+    expect(screen.getByTestId('tab-home')).toBeSelected();
   });
 
   test('returns to Settings when the user discards unsent text', async () => {

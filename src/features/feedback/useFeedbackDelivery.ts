@@ -7,7 +7,7 @@ import { useStores } from '../../store/StoresContext';
 const MUTATION_KEY = ['feedback'];
 
 interface FeedbackDelivery {
-  /** Sends each pending outbox item that has no request or retry under way. */
+  /** Sends each pending outbox item that has no request in flight and no retry scheduled. */
   sendPendingItems(): void;
 }
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
@@ -7,10 +6,10 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { feedbackSchema } from '../../domain/feedbackSchema';
-import { Routes } from '../../routes';
 import { getIsoTimestamp } from '../../services/Clock';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useOutboxStore } from '../../store/StoresContext';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFeedbackDelivery, useSendingIds } from './useFeedbackDelivery';
 
 const formSchema = feedbackSchema
@@ -23,20 +22,6 @@ interface FeedbackForm {
   control: Control<FeedbackFormValues>;
   isSending: boolean;
   submitFeedback(): Promise<void>;
-}
-
-function useDiscardConfirmation(hasUnsentText: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsentText, ({ data }) => {
-    // Only the confirmation sheet pops this screen while another route has the focus.
-    const isConfirmed = data.action.type === 'POP' && !navigation.isFocused();
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    } else {
-      Keyboard.dismiss();
-      navigation.navigate(Routes.discardFeedback);
-    }
-  });
 }
 
 /** With `editedItemId`, the form edits that failed item and closes after sending. */
