@@ -18,7 +18,8 @@ export function AppContent({ AdPlayerView }: { AdPlayerView: ComponentType }): R
     <>
       <LifecycleEffects />
       <ErrorBoundary>
-        <ScreenContainer aria-hidden={isAdShowing}>
+        {/* A collapsable view would remount the native stack whenever `aria-hidden` changes. */}
+        <ScreenContainer aria-hidden={isAdShowing} collapsable={false}>
           {hasLaunched && (
             <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
               <RootStack />

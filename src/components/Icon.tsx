@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
@@ -11,11 +11,15 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function ThemedIcon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={size < 18 ? 2.5 : 2.1} />
     </View>
   );
-}
+});

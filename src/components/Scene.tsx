@@ -70,16 +70,12 @@ export function Scene({ timeOfDay = 'day', hasSkyArt = true, children }: ScenePr
           )}
         </Svg>
       )}
-      <Svg
-        width="100%"
-        height={136}
-        viewBox="0 0 390 136"
-        preserveAspectRatio="none"
-        style={styles.hills}
-      >
-        <Path d="M0 44q60-40 140-16t250-26v134h-390z" fill={scene.farHill} />
-        <Path d="M0 88q190-46 390-10v58h-390z" fill={scene.nearHill} />
-      </Svg>
+      <View style={styles.hills}>
+        <Svg width="100%" height={136} viewBox="0 0 390 136" preserveAspectRatio="none">
+          <Path d="M0 44q60-40 140-16t250-26v134h-390z" fill={scene.farHill} />
+          <Path d="M0 88q190-46 390-10v58h-390z" fill={scene.nearHill} />
+        </Svg>
+      </View>
       {children}
     </Container>
   );
@@ -102,5 +98,6 @@ const Container = styled.View`
 const styles = StyleSheet.create({
   upperSky: { position: 'absolute', top: 0, width: '100%', height: '60%' },
   skyArt: { position: 'absolute', top: 58, right: 14 },
-  hills: { position: 'absolute', left: 0, bottom: 0 },
+  // Insets, because Yoga subtracts the parent's padding from a percentage width.
+  hills: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -4,7 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -12,6 +12,9 @@ import { Touchable } from '../components/Touchable';
 import { Routes } from '../routes';
 import { useServices } from '../services/ServicesContext';
 import { getTabBarClearance, getTabBarOffset, RADII, TAB_BAR_HEIGHT } from '../theme/layout';
+
+/** iOS has no accessibility trait for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { name: Routes.home, icon: Footprints },
@@ -44,7 +47,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
             <Tab
               key={name}
               testID={`tab-${name}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -18,9 +18,9 @@ import { formatNumber } from '../../i18n/format';
 const FULL_WIDTH = '100%';
 
 const FIGURES = [
-  { field: 'metDayCount', icon: CalendarCheck, color: 'met', flexBasis: '28%' },
-  { field: 'missedDayCount', icon: CalendarX, color: 'debt', flexBasis: '28%' },
-  { field: 'noDataDayCount', icon: CircleDashed, color: 'secondaryText', flexBasis: '28%' },
+  { field: 'metDayCount', icon: CalendarCheck, color: 'met', flexBasis: '24%' },
+  { field: 'missedDayCount', icon: CalendarX, color: 'debt', flexBasis: '27%' },
+  { field: 'noDataDayCount', icon: CircleDashed, color: 'secondaryText', flexBasis: '39%' },
   { field: 'addedSteps', icon: Package, color: 'debt', flexBasis: '45%' },
   { field: 'walkbackSteps', icon: Footprints, color: 'met', flexBasis: '45%' },
 ] as const;

@@ -50,6 +50,16 @@ test('keeps the debt and gives the reason when the ad fails', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/The video couldn't play/);
 });
 
+test('closes when midnight clears the debt', async () => {
+  const { clock } = await openSheet({ pastDays: [5000], todaySteps: 9000 });
+
+  clock.setTime('2027-03-11T00:00:00+01:00');
+  await advanceTime(1000);
+  await advanceTime(500);
+
+  expect(screen.queryByRole('button', { name: 'Watch' })).toBeNull();
+});
+
 test('keeps the streak', async () => {
   await openSheet({ pastDays: [1000, 6000, 6000, 6000, 6000] });
 

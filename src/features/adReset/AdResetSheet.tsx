@@ -1,5 +1,5 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useSheet } from '../../components/useSheet';
@@ -12,10 +12,18 @@ export function AdResetSheet(): ReactElement {
   const sheet = useSheet();
   const { watchAd } = useActions();
   const balance = useStepStore(selectBalance);
+  const { closeSheet } = sheet;
+
+  // Midnight can clear the debt while the sheet is open.
+  useEffect(() => {
+    if (balance === 0) {
+      closeSheet();
+    }
+  }, [balance, closeSheet]);
 
   /** On iOS the sheet is a native modal, which would cover the player. */
   async function startAd(): Promise<void> {
-    await sheet.closeSheet();
+    await closeSheet();
     await watchAd();
   }
 

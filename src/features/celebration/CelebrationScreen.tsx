@@ -38,7 +38,7 @@ export function CelebrationScreen({ route }: RootScreenProps<'celebration'>): Re
   }, [medalScale, triggerHaptic]);
 
   return (
-    <Container testID="celebration" aria-modal onAccessibilityEscape={leaveScreen}>
+    <Container testID="celebration" accessibilityViewIsModal onAccessibilityEscape={leaveScreen}>
       <StatusBar barStyle="light-content" />
       <LinearGradient colors={GRADIENTS.celebration} style={StyleSheet.absoluteFill} />
       <Rays />

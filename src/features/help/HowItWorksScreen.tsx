@@ -84,5 +84,5 @@ const IllustrationFrame = styled(TintedPanel)`
 `;
 
 const RuleText = styled(Column)<{ $isBelowIllustration: boolean }>`
-  flex: 1 1 ${({ $isBelowIllustration }) => ($isBelowIllustration ? '100%' : '40%')};
+  flex: 1 0 ${({ $isBelowIllustration }) => ($isBelowIllustration ? '100%' : '40%')};
 `;

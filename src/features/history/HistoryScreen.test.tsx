@@ -133,6 +133,16 @@ test('does not page past the onboarding date', async () => {
   expect(screen.getByRole('button', { name: 'Earlier period' })).toBeDisabled();
 });
 
+test('leaves an earlier period that a corrected clock has removed', async () => {
+  const { clock } = await openHistory({ pastDays: Array(8).fill(5000) });
+  await pressButton('Earlier period');
+
+  clock.setTime('2027-03-04T12:00:00+01:00');
+  await advanceTime(1000);
+
+  expect(screen.getAllByLabelText(CHART_DAY)).toHaveLength(3);
+});
+
 test('keeps the badges of a broken streak', async () => {
   await openHistory({ pastDays: [...Array(7).fill(7000), 100] });
 

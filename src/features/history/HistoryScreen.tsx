@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { BadgeCard } from './BadgeCard';
+import { MedalCollection } from './MedalCollection';
 import { PeriodCard } from './PeriodCard';
 import { StatisticsGrid } from './StatisticsGrid';
 import { useHistory } from './useHistory';
@@ -37,7 +37,7 @@ export function HistoryScreen(): ReactElement {
         <PeriodCard period={period} />
       )}
       <StatisticsGrid statistics={statistics} onOpenLedger={openLedger} />
-      <BadgeCard longestStreak={statistics.longestStreak} streakLength={streakLength} />
+      <MedalCollection longestStreak={statistics.longestStreak} streakLength={streakLength} />
     </ScreenLayout>
   );
 }

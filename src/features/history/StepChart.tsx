@@ -45,6 +45,7 @@ export function StepChart({ days, today, selectedDate, onSelect }: StepChartProp
             rx={Math.min(11, columnWidth / 2)}
             fill={colors.primaryTint}
           />
+          <Path d={`M0 ${BASELINE_Y + 0.5}h${width}`} stroke={colors.border} />
           {days.map(
             ({ record }, index) =>
               record && (

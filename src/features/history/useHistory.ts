@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import noop from 'lodash/noop';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import { getStartDate } from '../../domain/dayRecords';
-import { addDays, type LocalDate } from '../../domain/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '../../domain/localDate';
 import { findEditableRecord, listEntryOptions } from '../../domain/manualEntry';
 import type { DayRecord, StepData } from '../../domain/model';
 import {
@@ -55,19 +55,22 @@ export function useHistory(): History {
   const stepData = useStepDataWhileFocused();
   const entryOptions = listEntryOptions(stepData, useSensorState());
   const statistics = useMemo(() => calculateLifetimeStatistics(stepData), [stepData]);
-  const [{ dayCount, pageIndex }, setPage] = useState({ dayCount: 7, pageIndex: 0 });
+  const [page, setPage] = useState({ dayCount: 7, pageIndex: 0 });
   const [selectedDate, selectDate] = useState<LocalDate | null>(null);
 
   const { todayRecord } = stepData;
-  const firstTrackedDate = getStartDate(stepData);
+  const { dayCount } = page;
+  // A corrected clock can remove the page that the user is on.
+  const pastDayCount = Math.max(0, countDaysBetween(getStartDate(stepData), todayRecord.date));
+  const lastPageIndex = Math.floor(pastDayCount / dayCount);
+  const pageIndex = Math.min(page.pageIndex, lastPageIndex);
   const endDate = addDays(todayRecord.date, -pageIndex * dayCount);
-  const startDate = addDays(endDate, 1 - dayCount);
   const days = listPeriodDays(stepData, endDate, dayCount);
   const selectedDay = days.find(day => day.date === selectedDate) ?? days.at(-1);
   const selectedRecord = selectedDay?.record ?? todayRecord;
 
   return {
-    isEmpty: todayRecord.date <= firstTrackedDate && todayRecord.steps === 0,
+    isEmpty: pastDayCount === 0 && todayRecord.steps === 0,
     dayCount,
     statistics,
     streakLength: getCurrentStreak(stepData).current,
@@ -79,7 +82,7 @@ export function useHistory(): History {
       days,
       selectedRecord,
       isSelectedEditable: findEditableRecord(entryOptions, selectedRecord.date) !== null,
-      hasEarlierPeriod: startDate > firstTrackedDate,
+      hasEarlierPeriod: pageIndex < lastPageIndex,
       selectDate,
       showEarlierPeriod: () => setPage({ dayCount, pageIndex: pageIndex + 1 }),
       showLaterPeriod: () => setPage({ dayCount, pageIndex: pageIndex - 1 }),

@@ -57,9 +57,9 @@ export function HomeActions({
 
   if (notice === null && !hasButtons) {
     return (
-      <BadgeCard>
+      <MilestoneCard>
         <NextBadgeProgress streakLength={getCurrentStreak(stepData).current} />
-      </BadgeCard>
+      </MilestoneCard>
     );
   }
   return (
@@ -82,6 +82,6 @@ const RowButton = styled(Button)`
   max-width: 100%;
 `;
 
-const BadgeCard = styled(Card)`
+const MilestoneCard = styled(Card)`
   padding: 6px 18px 6px 12px;
 `;

@@ -71,6 +71,18 @@ describe('the step count', () => {
     expect(getTodaySteps).not.toHaveBeenCalled();
   });
 
+  test('is read at once on return from another tab', async () => {
+    const services = createOnboardedServices();
+    await renderApp(services);
+    await openTab('Settings');
+    services.stepSource.setSteps({ [TODAY]: 250 });
+    await advanceTime(3000);
+
+    await openTab('Home');
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('250');
+  });
+
   test('of a past day is read again on pull to refresh', async () => {
     const services = createOnboardedServices({ pastDays: [5000] });
     await renderApp(services);
@@ -124,6 +136,18 @@ describe('the notice', () => {
     await pressButton('Enter steps');
 
     expect(screen.getByTestId(`date-option-${TODAY}`)).toBeEnabled();
+  });
+
+  test('says that an entry on that day does not grow', async () => {
+    const services = createOnboardedServices({
+      todaySteps: 4000,
+      settings: { stepSource: 'manual' },
+    });
+    services.stepSource.setRecordingStartDate(TODAY);
+
+    await renderApp(services);
+
+    expect(screen.getByText(/aren't added to your entry/)).toBeOnTheScreen();
   });
 
   test('explains a date before onboarding', async () => {

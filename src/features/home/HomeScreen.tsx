@@ -24,6 +24,7 @@ export function HomeScreen(): ReactElement {
     openAdReset,
   } = useHome();
   const notice = useSensorNotice({ onRetry: refreshHome, onEnterSteps: openTodayEntry });
+  const hasNoticeAndResetButton = notice !== null && stepData.history.debtLedger.balance > 0;
   const timeOfDay: TimeOfDay = DUSK_STAGES.includes(getMascotStage(stepData)) ? 'dusk' : 'day';
 
   return (
@@ -43,7 +44,7 @@ export function HomeScreen(): ReactElement {
           stepData={stepData}
           timeOfDay={timeOfDay}
           isAnimated={isVisible}
-          isCompact={notice !== null}
+          isCompact={hasNoticeAndResetButton}
           onOpenLedger={openLedger}
         />
         <SceneFooter>

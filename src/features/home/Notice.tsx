@@ -44,7 +44,7 @@ const Container = styled(TintedPanel)`
 `;
 
 const Message = styled(Row)`
-  flex: 1 1 60%;
+  flex: 1 0 60%;
   padding: 6px 0 6px 8px;
 `;
 

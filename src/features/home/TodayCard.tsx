@@ -87,5 +87,5 @@ const Overview = styled(Row)`
 `;
 
 const Metrics = styled(Column)<{ $isBelowRing: boolean }>`
-  flex: 1 1 ${({ $isBelowRing }) => ($isBelowRing ? '100%' : '96px')};
+  flex: 1 0 ${({ $isBelowRing }) => ($isBelowRing ? '100%' : '96px')};
 `;

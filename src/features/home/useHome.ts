@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { StepData } from '../../domain/model';
 import { Routes } from '../../routes';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useSessionStore, useStepStore } from '../../store/StoresContext';
+import { useTodayPolling } from './useTodayPolling';
 
 interface Home {
   stepData: StepData;
@@ -13,32 +14,6 @@ interface Home {
   openLedger(): void;
   openTodayEntry(): void;
   openAdReset(): void;
-}
-
-/** Each poll is scheduled when the last has ended, so a slow sensor does not fill the action queue. */
-function useTodayPolling(isEnabled: boolean): void {
-  const { stepSource } = useServices();
-  const { pollTodaySteps } = useActions();
-
-  useEffect(() => {
-    let isPolling = isEnabled;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function schedulePoll(): void {
-      if (isPolling) {
-        timer = setTimeout(
-          () => pollTodaySteps().then(schedulePoll),
-          stepSource.getPollIntervalMs(),
-        );
-      }
-    }
-
-    schedulePoll();
-    return () => {
-      isPolling = false;
-      clearTimeout(timer);
-    };
-  }, [isEnabled, stepSource, pollTodaySteps]);
 }
 
 export function useHome(): Home {

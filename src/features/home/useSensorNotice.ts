@@ -30,7 +30,9 @@ export function useSensorNotice({ onRetry, onEnterSteps }: NoticeHandlers): Noti
   }
   if (isTodayPartlyRecorded(stepData.todayRecord.date, sensorState)) {
     const action = { label: t('common.enterSteps'), onPress: onEnterSteps };
-    return { icon: Info, tone: 'primary', message: t('home.partialDay'), action };
+    const isEntered = stepData.todayRecord.source === 'manual';
+    const message = t(isEntered ? 'home.enteredPartialDay' : 'home.partialDay');
+    return { icon: Info, tone: 'primary', message, action };
   }
   return null;
 }

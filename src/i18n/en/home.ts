@@ -22,6 +22,7 @@ export const home = {
   adUnavailable: 'Ad unavailable',
   readFailed: "Couldn't read your steps. Those days won't count until we can.",
   partialDay: 'Your phone began counting today. Earlier steps are missing.',
+  enteredPartialDay: "New steps aren't added to your entry. Update it tonight.",
   beforeStart: "Your phone's date is before your first day. Counting resumes on {{date}}.",
 };
 
@@ -49,7 +50,7 @@ export const manualEntry = {
   dates: 'Day',
   stepsLabel: 'Steps on {{date}}',
   countedDate: '{{date}}, counted by your phone',
-  countedDays: 'Your phone counts the days with a lock.',
+  countedDays: "Locked days come from your phone's step counter.",
   replacesCount: 'This replaces the {{steps, number}} saved for that day.',
   preview: {
     todayWalkback: 'Meets your quota and wins back {{steps, number}} tonight',

@@ -8,7 +8,13 @@ import { NextBadgeProgress } from '../../components/NextBadgeProgress';
 import { Text } from '../../components/Text';
 import { type Milestone, MILESTONES } from '../../domain/streak';
 
-function Badge({ milestone, isEarned }: { milestone: Milestone; isEarned: boolean }): ReactElement {
+function LabelledMedal({
+  milestone,
+  isEarned,
+}: {
+  milestone: Milestone;
+  isEarned: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const description = t(isEarned ? 'streak.earnedDescription' : 'streak.lockedDescription', {
     tier: t(`streak.tier.${milestone.tier}`),
@@ -24,29 +30,29 @@ function Badge({ milestone, isEarned }: { milestone: Milestone; isEarned: boolea
   );
 }
 
-interface BadgeCardProps {
+interface MedalCollectionProps {
   longestStreak: number;
   streakLength: number;
 }
 
-export const BadgeCard = memo(function EarnedBadges(props: BadgeCardProps): ReactElement {
+export const MedalCollection = memo(function MedalCard(props: MedalCollectionProps): ReactElement {
   return (
     <Card $gap={12}>
-      <Badges>
+      <MedalRow>
         {MILESTONES.map(milestone => (
-          <Badge
+          <LabelledMedal
             key={milestone.tier}
             milestone={milestone}
             isEarned={props.longestStreak >= milestone.dayCount}
           />
         ))}
-      </Badges>
+      </MedalRow>
       <Separator />
       <NextBadgeProgress streakLength={props.streakLength} />
     </Card>
   );
 });
 
-const Badges = styled(WrappingRow)`
+const MedalRow = styled(WrappingRow)`
   justify-content: space-around;
 `;
