@@ -9,12 +9,14 @@ import { Column, WrappingRow } from './Flex';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutClass } from './useLayoutClass';
 
 const QUOTA_PRESETS = [4000, 6000, 8000, 10_000];
 
 /** Edits the `dailyQuota` field of the enclosing `FormProvider`. */
 export function QuotaField(fieldProps: Partial<NumberFieldProps>): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayoutClass();
   const { control, setValue } = useFormContext<{ dailyQuota: string }>();
   const quota = quotaTextSchema.safeParse(useWatch({ control, name: 'dailyQuota' })).data;
 
@@ -35,6 +37,7 @@ export function QuotaField(fieldProps: Partial<NumberFieldProps>): ReactElement 
             aria-selected={preset === quota}
             onPress={() => setValue('dailyQuota', `${preset}`, { shouldValidate: true })}
             $isSelected={preset === quota}
+            $isHalfWidth={hasLargeText}
           >
             <Text variant="captionBold" color={preset === quota ? 'onPrimary' : 'primaryText'}>
               {formatNumber(preset)}
@@ -46,8 +49,8 @@ export function QuotaField(fieldProps: Partial<NumberFieldProps>): ReactElement 
   );
 }
 
-const Preset = styled(Touchable)<{ $isSelected: boolean }>`
-  flex-grow: 1;
+const Preset = styled(Touchable)<{ $isSelected: boolean; $isHalfWidth: boolean }>`
+  flex: 1 0 ${({ $isHalfWidth }) => ($isHalfWidth ? '40%' : 'auto')};
   min-height: ${MIN_TOUCH_SIZE}px;
   align-items: center;
   justify-content: center;

@@ -101,5 +101,5 @@ const Grid = styled.View`
 const StatisticCard = styled(Card)`
   flex-grow: 1;
   justify-content: space-between;
-  padding: 11px 4px 11px 12px;
+  padding: 11px 6px 11px 12px;
 `;

@@ -61,7 +61,7 @@ export const mascot = {
       "Mountains move a pebble at a time. Let's grab one.",
     ],
     celebrating: [
-      'We did it! My shell feels as light as a leaf.',
+      'We did it! I feel as light as a leaf.',
       'Quota met! This is me at top speed.',
       'Look at you go! I could barely keep up.',
       'That deserves the good lettuce.',
