@@ -4,6 +4,7 @@ html {
 }
 
 body {
+  height: 100vh;
   margin: 0;
   color: var(--text);
   background: var(--background);
@@ -51,8 +52,9 @@ body > [style*='safe-area-inset-top'] {
   content: attr(data-time);
 }
 
-/* react-native-web ignores StatusBar, with which these two views ask for light content. */
-body:has([data-testid='celebration'], video:not([aria-hidden='true'] video)) #status-bar {
+/* react-native-web ignores StatusBar, with which these views ask for light content. */
+body:has([data-testid='celebration'], [role='dialog'], video:not([aria-hidden='true'] video))
+  #status-bar {
   color: var(--white);
 }
 

@@ -2,7 +2,7 @@ import type { OutboxItem } from '../../src/domain/model';
 import type { Seed } from '../../test/seedStorage';
 import type { DeviceState } from '../phone/DeviceState';
 
-/** Every scenario starts on Friday 2027-01-08 at 9:41, as the design boards do. */
+/** Every scenario starts on Friday 2027-01-08 at 9:41. */
 export const TODAY = '2027-01-08';
 export const START_TIME = `${TODAY}T09:41:00+01:00`;
 export const TIME_ZONE = 'Europe/Berlin';

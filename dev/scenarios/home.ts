@@ -15,6 +15,11 @@ export const homeScenarios: Scenarios = {
     device: { recordingStartDate: TODAY },
     expectedText: en.home.partialDay,
   },
+  'home-first-day-android-entered': {
+    seed: { todaySteps: 4000, settings: { stepSource: 'manual' } },
+    device: { recordingStartDate: TODAY, sensorSteps: { [TODAY]: 312 } },
+    expectedText: en.home.enteredPartialDay,
+  },
   'home-cheerful': {
     seed: { pastDays: [6420, 7180, 6035, 5240, 7310, 6890], todaySteps: 2765 },
     expectedText: '2,765',
