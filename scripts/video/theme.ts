@@ -1,3 +1,6 @@
+import { GRADIENTS, lightColors } from '../../src/theme/colors';
+import { SCENES } from '../../src/theme/scenes';
+
 // 720 × 1280 at 30 fps is the largest frame that H.264 level 3.1 allows.
 export const WIDTH = 720;
 export const HEIGHT = 1280;
@@ -11,27 +14,27 @@ export const GROUND_SPEED = 120;
 export const MASCOT_SCALE = 2;
 
 export const COLORS = {
-  white: '#FFFFFF',
-  text: '#0B1220',
-  secondaryText: '#566379',
-  primary: '#0065BF',
+  white: lightColors.white,
+  text: lightColors.text,
+  secondaryText: lightColors.secondaryText,
+  primary: lightColors.primaryText,
   ring: '#0099FF',
-  track: '#E6EDF6',
+  track: lightColors.track,
   met: '#0FA896',
   gold: '#FFD66B',
 } as const;
 
-export const CELEBRATION_GRADIENT = ['#4B3FD6', '#0065BF', '#07796B'];
+export const CELEBRATION_GRADIENT = GRADIENTS.celebration;
 export const CONFETTI_COLORS = ['#FF9E9E', '#FFD66B', '#8DE8B0', '#FFFFFF', '#CDB0FF'];
 
 export const MORNING_PALETTE = {
-  skyTop: '#FFD9BF',
-  skyBottom: '#FFF3DD',
+  skyTop: SCENES.dusk.sky[0],
+  skyBottom: SCENES.dusk.sky[1],
   light: '#FFC94D',
   star: 'none',
   cloud: '#FFFFFF',
-  farHill: '#D5E6B4',
-  nearHill: '#B6DA9F',
+  farHill: SCENES.dusk.farHill,
+  nearHill: SCENES.dusk.nearHill,
   foliage: '#58AB7A',
   trunk: '#B08D6A',
   path: '#FFF0CF',
@@ -43,10 +46,10 @@ export type Palette = typeof MORNING_PALETTE;
 
 export const NOON_PALETTE: Palette = {
   ...MORNING_PALETTE,
-  skyTop: '#BFE6FF',
-  skyBottom: '#EAF8FF',
-  farHill: '#BDEBCB',
-  nearHill: '#9BDDB0',
+  skyTop: SCENES.day.sky[0],
+  skyBottom: SCENES.day.sky[1],
+  farHill: SCENES.day.farHill,
+  nearHill: SCENES.day.nearHill,
   foliage: '#41AE86',
   grass: '#7ACF9A',
 };
@@ -60,13 +63,13 @@ export const SUNSET_PALETTE: Palette = {
 };
 
 export const NIGHT_PALETTE: Palette = {
-  skyTop: '#141B3D',
-  skyBottom: '#33305F',
+  skyTop: SCENES.night.sky[0],
+  skyBottom: SCENES.night.sky[1],
   light: '#E9E6FF',
   star: '#E9E6FF',
   cloud: '#45437A',
-  farHill: '#1F4450',
-  nearHill: '#1B5A52',
+  farHill: SCENES.night.farHill,
+  nearHill: SCENES.night.nearHill,
   foliage: '#2A7A69',
   trunk: '#16343C',
   path: '#4C6A7C',

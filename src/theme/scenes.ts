@@ -1,5 +1,5 @@
 export interface SceneColors {
-  sky: string[];
+  sky: [top: string, bottom: string];
   farHill: string;
   nearHill: string;
   /** The colour of the sun, or of the moon and stars. */
