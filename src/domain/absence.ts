@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
-import { type DayStatus, findDay, getDayStatus } from './dayRecords';
-import { listDates, type LocalDate } from './localDate';
+import { type DayStatus, getDayStatus, listDayRecords } from './dayRecords';
+import type { LocalDate } from './localDate';
 import type { DayRecord, StepData } from './model';
 
 export const MIN_ABSENCE_DAYS = 3;
@@ -23,8 +23,7 @@ export function summarizeAbsence(
   stepData: StepData,
   lastForegroundDate: LocalDate,
 ): AbsenceSummary | null {
-  const dates = listDates(lastForegroundDate, stepData.history.lastFinalizedDate);
-  const records = dates.flatMap(date => findDay(stepData, date) ?? []);
+  const records = listDayRecords(stepData, lastForegroundDate, stepData.history.lastFinalizedDate);
   if (records.length < MIN_ABSENCE_DAYS) {
     return null;
   }

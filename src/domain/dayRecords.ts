@@ -1,5 +1,5 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import type { LocalDate } from './localDate';
+import { listDates, type LocalDate } from './localDate';
 import type { DayInput, DayRecord, StepData } from './model';
 
 /** `pending` is an unmet day that is not finalized: today, or a day that waits for a reading. */
@@ -27,6 +27,15 @@ export function findRecord(sortedRecords: DayRecord[], date: LocalDate): DayReco
 
 export function findDay({ history, todayRecord }: StepData, date: LocalDate): DayRecord | null {
   return date === todayRecord.date ? todayRecord : findRecord(history.dayRecords, date);
+}
+
+/** Returns the records from `startDate` through `endDate`, oldest first. */
+export function listDayRecords(
+  stepData: StepData,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): DayRecord[] {
+  return listDates(startDate, endDate).flatMap(date => findDay(stepData, date) ?? []);
 }
 
 /** Returns `sortedDays` with each of `newDays` inserted, or replacing the day of its date. */

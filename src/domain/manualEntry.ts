@@ -1,6 +1,6 @@
-import { findDay, getStartDate } from './dayRecords';
+import { getStartDate, listDayRecords } from './dayRecords';
 import { CORRECTABLE_DAY_COUNT } from './finalization';
-import { addDays, getLaterDate, listDates, type LocalDate } from './localDate';
+import { addDays, getLaterDate, type LocalDate } from './localDate';
 import type { DayRecord, StepData, StepSourceKind } from './model';
 
 export interface SensorState {
@@ -27,12 +27,10 @@ export function listEntryOptions(stepData: StepData, sensorState: SensorState): 
   const isTodayEditable =
     sensorState.stepSource === 'manual' || isTodayPartlyRecorded(today, sensorState);
 
-  return listDates(firstDate, today)
-    .flatMap(date => findDay(stepData, date) ?? [])
-    .map(record => ({
-      record,
-      isEditable: record.date === today ? isTodayEditable : !record.hasSensorRecord,
-    }));
+  return listDayRecords(stepData, firstDate, today).map(record => ({
+    record,
+    isEditable: record.date === today ? isTodayEditable : !record.hasSensorRecord,
+  }));
 }
 
 export function findEditableRecord(options: EntryOption[], date: LocalDate): DayRecord | null {

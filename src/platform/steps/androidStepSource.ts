@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../../domain/localDate';
+import { addDays, getLaterDate, type LocalDate } from '../../domain/localDate';
 import { type Clock, getToday } from '../../services/Clock';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { MotionPermissionStatus } from '../../services/PermissionStatus';
@@ -78,7 +78,7 @@ export function createAndroidStepSource(
     const source = await selectSource();
     const firstRetainedDate = await source.getCoverageStartDate();
     const firstRecordedDate = addDays(readState()?.recordingStartDate ?? getToday(clock), 1);
-    return firstRecordedDate > firstRetainedDate ? firstRecordedDate : firstRetainedDate;
+    return getLaterDate(firstRecordedDate, firstRetainedDate);
   }
 
   return {
