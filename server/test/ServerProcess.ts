@@ -5,7 +5,7 @@ import { waitUntil } from './waitUntil';
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)"/;
 
-// The flags of the production command in docs/server.md.
+// The flags of `npm run server`.
 const NODE_FLAGS = ['--max-old-space-size=256', '--require', 'tsx/cjs'];
 
 /** A Node.js child process that runs a TypeScript server on a free port of the default host. */

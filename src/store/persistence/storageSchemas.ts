@@ -36,7 +36,7 @@ function createArraySchema<Item>(isItem: (value: unknown) => value is Item): z.Z
   return z.custom<Item[]>(value => Array.isArray(value) && value.every(isItem));
 }
 
-/** `settings` is first because erasing removes the keys in this order. */
+/** `settings` is first because `removeStoredValues` removes the keys in this order. */
 export const STORAGE_SCHEMAS: { [Key in StorageKey]: z.ZodType<StoredValues[Key]> } = {
   settings: z.object({
     dailyQuota: quotaSchema,
