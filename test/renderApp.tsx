@@ -56,6 +56,12 @@ export async function openTab(name) {
   await advanceTime(0);
 }
 
+export async function openSettings(services = createOnboardedServices()) {
+  await renderApp(services);
+  await openTab('Settings');
+  return services;
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);

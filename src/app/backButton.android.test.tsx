@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createOnboardedServices,
-  fillField,
-  openTab,
-  pressAndroidBack,
-  pressButton,
-  renderApp,
-} from '../../test/renderApp';
+import { fillField, openSettings, pressAndroidBack, pressButton } from '../../test/renderApp';
 import { startVideoAd } from '../../test/renderVideoAd';
 
 test('closes a sheet and leaves the tab below it selected', async () => {
-  await renderApp(createOnboardedServices());
-  await openTab('Settings');
+  await openSettings();
   await pressButton('Weight: 60 kg');
 
   await pressAndroidBack();
@@ -20,8 +12,7 @@ test('closes a sheet and leaves the tab below it selected', async () => {
 });
 
 test('asks before it discards unsent feedback', async () => {
-  await renderApp(createOnboardedServices());
-  await openTab('Settings');
+  await openSettings();
   await pressButton('Send feedback');
   await fillField('Your message', 'Half a thought');
 

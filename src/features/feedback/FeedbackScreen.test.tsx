@@ -3,10 +3,9 @@ import {
   advanceTime,
   createOnboardedServices,
   fillField,
-  openTab,
+  openSettings,
   pressButton,
   pressControl,
-  renderApp,
   simulateForeground,
 } from '../../../test/renderApp';
 import { readStoredValue } from '../../store/persistence/storedValues';
@@ -17,8 +16,7 @@ const MESSAGE = 'Could Tuck wear a scarf in winter?';
 async function writeMessage(message, outcome = 'success') {
   const services = createOnboardedServices();
   services.feedbackClient.setOutcome(outcome);
-  await renderApp(services);
-  await openTab('Settings');
+  await openSettings(services);
   await pressButton('Send feedback');
   await fillField(MESSAGE_FIELD, message);
   return services;

@@ -1,11 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  createOnboardedServices,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { advanceTime, openSettings, pressButton } from '../../../test/renderApp';
 
 test.each([
   ['change', '2027-03-10T17:30:00.000Z'],
@@ -13,9 +7,7 @@ test.each([
 ])(
   'a %s event at 18:30 closes the dialog with the reminder at %s',
   async (eventName, expectedTime) => {
-    const services = createOnboardedServices();
-    await renderApp(services);
-    await openTab('Settings');
+    const services = await openSettings();
     await pressButton(/^Time:/);
 
     fireEvent(screen.getByLabelText('Reminder time'), eventName, '18:30');

@@ -1,11 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  createOnboardedServices,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { advanceTime, openSettings, pressButton } from '../../../test/renderApp';
 
 test.each([
   ['Save', '2027-03-10T17:30:00.000Z'],
@@ -13,9 +7,7 @@ test.each([
 ])(
   'after the wheel is set to 18:30, "%s" leaves the reminder at %s',
   async (buttonName, expectedTime) => {
-    const services = createOnboardedServices();
-    await renderApp(services);
-    await openTab('Settings');
+    const services = await openSettings();
     await pressButton(/^Time:/);
 
     fireEvent(screen.getByLabelText('Reminder time'), 'change', '18:30');

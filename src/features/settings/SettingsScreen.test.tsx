@@ -4,18 +4,12 @@ import {
   advanceTime,
   createOnboardedServices,
   fillField,
+  openSettings,
   openTab,
   pressButton,
-  renderApp,
   setSwitch,
   simulateForeground,
 } from '../../../test/renderApp';
-
-async function openSettings(services = createOnboardedServices()) {
-  await renderApp(services);
-  await openTab('Settings');
-  return services;
-}
 
 describe('the quota editor', () => {
   test('changes today and leaves the debt of past days', async () => {
